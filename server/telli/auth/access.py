@@ -1,0 +1,71 @@
+"""Route parameters that name who may call a route, and open that caller's transactions."""
+
+from collections.abc import Awaitable, Callable, Iterator
+from contextlib import AbstractContextManager, contextmanager
+from dataclasses import dataclass
+from typing import Annotated
+
+from fastapi import Depends, Header
+
+from telli.auth.principal import CurrentPrincipal
+from telli.context import AppContext, Context
+from telli.errors import DomainError, ErrorCode
+from telli.members.models import Member
+from telli.members.permissions import Permission, require_any_permission
+from telli.tenancy.idempotency import claim_idempotency_key
+from telli.tenancy.scopes import BusinessScope, WriteScope
+from telli.tenancy.transactions import begin_business_read, begin_business_write
+
+IdempotencyKeyHeader = Annotated[
+    str | None,
+    Header(
+        alias="Idempotency-Key",
+        pattern=r"^[ -~]{1,128}$",
+        description="Repeating a committed write with its key returns 204 and has no effect.",
+    ),
+]
+
+
+@dataclass(frozen=True)
+class Caller:
+    context: AppContext
+    member: Member
+    idempotency_key: str | None
+
+    def begin_read(self) -> AbstractContextManager[BusinessScope]:
+        return begin_business_read(self.context, self.member.business_id, actor=self.member)
+
+    @contextmanager
+    def begin_write(self, *, is_allowed_after_trial: bool = False) -> Iterator[WriteScope]:
+        business_id = self.member.business_id
+        with begin_business_write(self.context, business_id, actor=self.member) as scope:
+            if self.idempotency_key is not None:
+                claim_idempotency_key(scope, member_id=self.member.id, key=self.idempotency_key)
+            if scope.business.is_read_only(scope.now) and not is_allowed_after_trial:
+                message = f"the trial ended at {scope.business.trial_ends_at.isoformat()}"
+                raise DomainError(ErrorCode.TRIAL_EXPIRED, message)
+            yield scope
+
+
+def authorize_caller(*permissions: Permission) -> Callable[..., Awaitable[Caller]]:
+    """Build a dependency for members with any of `permissions`, or all members if it is empty."""
+
+    async def get_caller(
+        context: Context, principal: CurrentPrincipal, idempotency_key: IdempotencyKeyHeader = None
+    ) -> Caller:
+        if principal.member is None:
+            raise DomainError(ErrorCode.BUSINESS_REQUIRED, "the user belongs to no business")
+        if permissions:
+            require_any_permission(principal.member, *permissions)
+        return Caller(context, principal.member, idempotency_key)
+
+    return get_caller
+
+
+AnyMember = Annotated[Caller, Depends(authorize_caller())]
+Owner = Annotated[Caller, Depends(authorize_caller(Permission.MANAGE_BUSINESS))]
+BookingCreator = Annotated[Caller, Depends(authorize_caller(Permission.CREATE_BOOKING))]
+ClientEditor = Annotated[
+    Caller, Depends(authorize_caller(Permission.CREATE_BOOKING, Permission.EDIT_BOOKING))
+]
+PackageManager = Annotated[Caller, Depends(authorize_caller(Permission.MANAGE_PACKAGES))]

@@ -1,0 +1,39 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from telli.auth.access import AnyMember, ClientEditor
+from telli.clients import service
+from telli.clients.models import Client
+from telli.clients.schemas import ClientCreate, ClientRecord, ClientUpdate
+from telli.tenancy.pagination import Page, PageQuery, fetch_page
+from telli.tenancy.records import get_record, select_records
+
+router = APIRouter(prefix="/clients", tags=["clients"])
+
+
+@router.get("")
+def list_clients(caller: AnyMember, query: Annotated[PageQuery, Query()]) -> Page[ClientRecord]:
+    with caller.begin_read() as scope:
+        return fetch_page(scope, select_records(scope, Client), query, ClientRecord)
+
+
+@router.post("", status_code=201)
+def create_client(caller: ClientEditor, body: ClientCreate) -> ClientRecord:
+    with caller.begin_write() as scope:
+        client = service.create_client(scope, body)
+    return ClientRecord.model_validate(client)
+
+
+@router.get("/{id}")
+def get_client(caller: AnyMember, id: UUID) -> ClientRecord:
+    with caller.begin_read() as scope:
+        return ClientRecord.model_validate(get_record(scope, Client, id))
+
+
+@router.patch("/{id}")
+def update_client(caller: ClientEditor, id: UUID, body: ClientUpdate) -> ClientRecord:
+    with caller.begin_write() as scope:
+        client = service.update_client(scope, id, body)
+    return ClientRecord.model_validate(client)
