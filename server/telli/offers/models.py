@@ -30,3 +30,6 @@ class Offer(SyncedModel):
     revoked_at: Mapped[datetime | None]
     chosen_package_id: Mapped[UUID | None]
     chosen_at: Mapped[datetime | None]
+
+    def is_open(self, now: datetime) -> bool:
+        return self.revoked_at is None and now < self.expires_at

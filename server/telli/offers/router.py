@@ -1,3 +1,44 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
 
-router = APIRouter(tags=["offers"])
+from fastapi import APIRouter, Query
+
+from telli.auth.access import AnyMember, Owner
+from telli.errors import NotFoundError
+from telli.offers import service
+from telli.offers.models import Offer
+from telli.offers.schemas import OfferCreate, OfferRecord
+from telli.tenancy.pagination import Page, PageQuery, fetch_page
+from telli.tenancy.records import get_record, select_records
+
+router = APIRouter(prefix="/offers", tags=["offers"])
+
+
+@router.get("")
+def list_offers(caller: AnyMember, query: Annotated[PageQuery, Query()]) -> Page[OfferRecord]:
+    if not caller.member.is_owner:
+        return Page(items=[], next_cursor=None)
+    with caller.begin_read() as scope:
+        return fetch_page(scope, select_records(scope, Offer), query, OfferRecord)
+
+
+@router.post("", status_code=201)
+def create_offer(caller: Owner, body: OfferCreate) -> OfferRecord:
+    with caller.begin_write() as scope:
+        offer = service.create_offer(scope, body)
+    return OfferRecord.model_validate(offer)
+
+
+@router.get("/{id}")
+def get_offer(caller: AnyMember, id: UUID) -> OfferRecord:
+    if not caller.member.is_owner:
+        raise NotFoundError(Offer.__name__, id)
+    with caller.begin_read() as scope:
+        return OfferRecord.model_validate(get_record(scope, Offer, id))
+
+
+@router.delete("/{id}", status_code=204)
+def revoke_offer(caller: Owner, id: UUID) -> None:
+    """Close the offer's page. The record stays, with `revokedAt` set."""
+    with caller.begin_write() as scope:
+        service.revoke_offer(scope, id)
