@@ -53,5 +53,7 @@ class Payment(SyncedModel):
     is_opening: Mapped[bool] = mapped_column(default=False)
     """Whether an import created the row for money that was received earlier."""
     receipt_number: Mapped[int]
+    balance_after: Mapped[int] = mapped_column(BigInteger)
+    """The booking's balance once this row was added, so that a reprinted receipt is unchanged."""
     voided_at: Mapped[datetime | None]
     void_reason: Mapped[str] = mapped_column(default="")

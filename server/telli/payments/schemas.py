@@ -6,6 +6,7 @@ from pydantic import MISSING, Field
 
 from telli.payments.models import PaymentKind, PaymentMethod
 from telli.schemas import Amount, ApiModel, CalendarDate, Notes, SyncedRecord
+from telli.tenancy.pagination import PageQuery
 
 
 class BookingMoneyRecord(SyncedRecord):
@@ -13,6 +14,12 @@ class BookingMoneyRecord(SyncedRecord):
     total_amount: Amount | None
     next_due_date: date | None
     is_refund_decided: bool
+
+
+class BookingMoneySummary(BookingMoneyRecord):
+    deposit_amount: int = Field(description="Kuruş received as deposits, without voided ones")
+    paid_amount: Amount = Field(description="Kuruş received less refunds, without voided ones")
+    balance: Amount | None = Field(description="`totalAmount` less `paidAmount`, in kuruş")
 
 
 class BookingMoneyUpdate(ApiModel):
@@ -31,6 +38,10 @@ class PaymentRecord(SyncedRecord):
     receipt_number: int
     voided_at: datetime | None
     void_reason: str
+
+
+class PaymentQuery(PageQuery):
+    booking_id: UUID | None = None
 
 
 class PaymentCreate(ApiModel):
