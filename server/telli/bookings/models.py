@@ -1,5 +1,6 @@
 import datetime as dt
 from enum import StrEnum, auto
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import Index, text
@@ -29,6 +30,12 @@ class BookingStatus(StrEnum):
 class CancellationCause(StrEnum):
     EXPIRED = auto()
     MANUAL = auto()
+
+
+class Slot(NamedTuple):
+    hall_id: UUID
+    date: dt.date
+    session: HallSession
 
 
 class Booking(SyncedModel):
@@ -65,3 +72,13 @@ class Booking(SyncedModel):
     notes: Mapped[str] = mapped_column(default="")
     cancellation_cause: Mapped[CancellationCause | None]
     cancellation_reason: Mapped[str] = mapped_column(default="")
+
+    @property
+    def slot(self) -> Slot:
+        return Slot(self.hall_id, self.date, self.session)
+
+    def is_blocking_slot(self, now: dt.datetime) -> bool:
+        """An option past its expiry does not block its slot, even before the job cancels it."""
+        if self.status is BookingStatus.OPTION:
+            return self.option_expires_at is not None and self.option_expires_at > now
+        return self.status is not BookingStatus.CANCELLED

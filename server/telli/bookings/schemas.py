@@ -7,6 +7,7 @@ from pydantic import MISSING, Field
 from telli.bookings.models import BookingStatus, CancellationCause, EventType
 from telli.halls.models import HallSession
 from telli.schemas import ApiModel, CalendarDate, GuestCount, Instant, Notes, SyncedRecord
+from telli.tenancy.pagination import PageQuery
 
 
 class BookingRecord(SyncedRecord):
@@ -59,3 +60,9 @@ class BookingUpdate(ApiModel):
     previous_status: BookingStatus | MISSING = MISSING
     option_expires_at: Instant | MISSING = MISSING
     cancellation_reason: Notes | MISSING = MISSING
+
+
+class BookingQuery(PageQuery):
+    hall_id: UUID | None = None
+    date_from: CalendarDate | None = None
+    date_to: CalendarDate | None = Field(default=None, description="Inclusive")

@@ -3,8 +3,8 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from telli.auth.access import AnyMember, ClientEditor
-from telli.clients import service
+from telli.auth.access import AnyMember, ClientEditor, Owner
+from telli.clients import erasure, service
 from telli.clients.models import Client
 from telli.clients.schemas import ClientCreate, ClientRecord, ClientUpdate
 from telli.tenancy.pagination import Page, PageQuery, fetch_page
@@ -37,3 +37,10 @@ def update_client(caller: ClientEditor, id: UUID, body: ClientUpdate) -> ClientR
     with caller.begin_write() as scope:
         client = service.update_client(scope, id, body)
     return ClientRecord.model_validate(client)
+
+
+@router.delete("/{id}", status_code=204)
+def erase_client(caller: Owner, id: UUID) -> None:
+    """Erase the client's personal data. Their bookings and amounts are kept."""
+    with caller.begin_write() as scope:
+        erasure.erase_client(scope, id)

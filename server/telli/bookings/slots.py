@@ -1,0 +1,90 @@
+"""Claiming a slot. The business's lock keeps the slot free from the check until the commit."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import and_, bindparam, or_, select
+
+from telli.bookings.expiry import cancel_expired_options
+from telli.bookings.models import OCCUPIES_SLOT, Booking, Slot
+from telli.closures.models import HallClosure
+from telli.errors import DomainError, ErrorCode
+from telli.halls.models import Hall
+from telli.tenancy.scopes import WriteScope
+from telli.waitlist.models import WaitlistEntry
+from telli.waitlist.service import delete_waitlist_entry
+
+# One prebuilt statement instead of three queries: every new booking runs it under the lock.
+SLOT_STATE_STATEMENT = (
+    select(Booking, HallClosure.sessions, WaitlistEntry)
+    .select_from(Hall)
+    .outerjoin(
+        Booking,
+        and_(
+            Booking.hall_id == Hall.id,
+            Booking.date == bindparam("date"),
+            Booking.session == bindparam("session"),
+            OCCUPIES_SLOT,
+        ),
+    )
+    .outerjoin(
+        HallClosure,
+        and_(
+            HallClosure.business_id == Hall.business_id,
+            or_(HallClosure.hall_id == Hall.id, HallClosure.hall_id.is_(None)),
+            HallClosure.date_from <= bindparam("date"),
+            HallClosure.date_to >= bindparam("date"),
+            HallClosure.deleted_at.is_(None),
+        ),
+    )
+    .outerjoin(
+        WaitlistEntry,
+        and_(
+            WaitlistEntry.business_id == Hall.business_id,
+            WaitlistEntry.hall_id == Hall.id,
+            WaitlistEntry.date == bindparam("date"),
+            WaitlistEntry.session == bindparam("session"),
+            WaitlistEntry.deleted_at.is_(None),
+        ),
+    )
+    .where(Hall.business_id == bindparam("business_id"), Hall.id == bindparam("hall_id"))
+)
+
+
+@dataclass(frozen=True)
+class SlotState:
+    occupant: Booking | None
+    """The booking that is not cancelled. It may be an option past its expiry."""
+    is_closed: bool
+    waitlist_entries: set[WaitlistEntry]
+
+
+def fetch_slot_state(scope: WriteScope, slot: Slot) -> SlotState:
+    parameters = {"business_id": scope.business_id, **slot._asdict()}
+    rows = scope.db_session.execute(SLOT_STATE_STATEMENT, parameters).all()
+    return SlotState(
+        occupant=rows[0].Booking,
+        is_closed=any(slot.session in row.sessions for row in rows if row.sessions),
+        waitlist_entries={row.WaitlistEntry for row in rows if row.WaitlistEntry},
+    )
+
+
+def claim_slot(scope: WriteScope, slot: Slot, *, booking_id: UUID, client_id: UUID) -> None:
+    """Make `slot`, whose hall exists, available to a booking, or raise.
+
+    Call it before modifying the booking: its query flushes pending changes into the unique index.
+    """
+    state = fetch_slot_state(scope, slot)
+    description = f"hallId={slot.hall_id} date={slot.date} session={slot.session}"
+    if state.is_closed:
+        raise DomainError(ErrorCode.SLOT_CLOSED, f"{description} is closed")
+    occupant = state.occupant
+    if occupant is not None and occupant.id != booking_id:
+        if occupant.is_blocking_slot(scope.now):
+            message = f"{description} is occupied"
+            raise DomainError(ErrorCode.SLOT_CONFLICT, message, booking_ids=[occupant.id])
+        cancel_expired_options(scope, [occupant])
+        scope.db_session.flush()
+    for entry in state.waitlist_entries:
+        if entry.client_id == client_id:
+            delete_waitlist_entry(scope, entry.id)

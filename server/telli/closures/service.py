@@ -1,0 +1,36 @@
+from telli.bookings.dates import check_years_ahead
+from telli.bookings.models import Booking
+from telli.bookings.queries import select_occupying_bookings
+from telli.closures.models import HallClosure
+from telli.closures.schemas import HallClosureCreate
+from telli.errors import DomainError, ErrorCode, FieldErrorCode, InvalidFieldError
+from telli.halls.models import Hall
+from telli.tenancy.records import get_record, insert_record, require_unused_id
+from telli.tenancy.scopes import WriteScope
+
+
+def create_hall_closure(scope: WriteScope, body: HallClosureCreate) -> HallClosure:
+    require_unused_id(scope, HallClosure, body.id)
+    if body.hall_id is not None:
+        get_record(scope, Hall, body.hall_id)
+    if body.date_to < body.date_from:
+        message = f"dateTo={body.date_to} is before dateFrom={body.date_from}"
+        raise InvalidFieldError("dateTo", FieldErrorCode.END_BEFORE_START, message)
+    check_years_ahead("dateTo", body.date_to, today=scope.today)
+    check_overlapping_bookings(scope, body)
+    return insert_record(scope, HallClosure(**body.model_dump()))
+
+
+def check_overlapping_bookings(scope: WriteScope, body: HallClosureCreate) -> None:
+    statement = (
+        select_occupying_bookings(scope)
+        .where(Booking.date.between(body.date_from, body.date_to))
+        .where(Booking.session.in_(body.sessions))
+        .order_by(Booking.date, Booking.session)
+    )
+    if body.hall_id is not None:
+        statement = statement.where(Booking.hall_id == body.hall_id)
+    booking_ids = scope.db_session.scalars(statement.with_only_columns(Booking.id)).all()
+    if booking_ids:
+        message = f"HallClosure id={body.id} overlaps {len(booking_ids)} bookings"
+        raise DomainError(ErrorCode.SLOT_CONFLICT, message, booking_ids=booking_ids)
