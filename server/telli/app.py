@@ -8,6 +8,8 @@ from telli.context import AppContext
 from telli.error_handlers import ErrorResponse, register_error_handlers
 from telli.lifespan import run_background_services
 from telli.limits import MAX_JSON_BODY_BYTES
+from telli.live.hub import RevisionHub
+from telli.logs.middleware import RequestLogMiddleware
 from telli.routers import ROUTERS
 
 DESCRIPTION = "Amounts are integer kuruş (1/100 TRY). Dates are calendar dates in Europe/Istanbul."
@@ -46,6 +48,8 @@ def create_api() -> FastAPI:
 def create_app(context: AppContext) -> FastAPI:
     app = create_api()
     app.state.context = context
+    app.state.revision_hub = RevisionHub()
     app.add_middleware(GZipMiddleware, compresslevel=1)
+    app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     return app

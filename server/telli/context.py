@@ -25,6 +25,18 @@ class AppContext:
     change_notifier: ChangeNotifier
 
 
+@dataclass(frozen=True)
+class DatabaseContext:
+    """The part of `AppContext` that transactions use. DATABASE_URL is enough to build it."""
+
+    database: Database
+    clock: Clock
+    change_notifier: ChangeNotifier
+
+
+TransactionContext = AppContext | DatabaseContext
+
+
 async def get_context(connection: HTTPConnection) -> AppContext:
     context: AppContext = connection.app.state.context
     return context

@@ -1,11 +1,25 @@
 from dataclasses import dataclass
 
 from sqlalchemy import Engine, create_engine
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.orm import Session, sessionmaker
 
 POOL_SIZE = 10
-CONNECT_TIMEOUT_SECONDS = 5
+POOL_TIMEOUT_SECONDS = 10
 LOCK_TIMEOUT_SECONDS = 10
+
+# libpq parameters that detect, within 25 seconds, a server that has silently stopped answering.
+# `tcp_user_timeout` is in milliseconds and the other durations are in seconds.
+CONNECTION_PARAMETERS = {
+    "connect_timeout": "5",
+    "keepalives_idle": "10",
+    "keepalives_interval": "5",
+    "keepalives_count": "3",
+    "tcp_user_timeout": "25000",
+}
+
+DATABASE_UNAVAILABLE_ERRORS = (OperationalError, PoolTimeoutError)
 
 
 @dataclass(frozen=True)
@@ -22,10 +36,11 @@ def create_postgres_engine(database_url: str) -> Engine:
         isolation_level="READ COMMITTED",
         pool_size=POOL_SIZE,
         max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
         # Statement parameters hold personal data, which must not reach the logs.
         hide_parameters=True,
         connect_args={
-            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            **CONNECTION_PARAMETERS,
             "options": f"-c lock_timeout={LOCK_TIMEOUT_SECONDS}s -c timezone=UTC",
         },
     )

@@ -3,10 +3,12 @@ import logging
 from collections.abc import Callable
 
 import psycopg
+from psycopg.conninfo import make_conninfo
 from pydantic import TypeAdapter
 from sqlalchemy import make_url, text
 from sqlalchemy.orm import Session
 
+from telli.database import CONNECTION_PARAMETERS
 from telli.live.notifier import ChangeEvent
 
 logger = logging.getLogger(__name__)
@@ -21,7 +23,9 @@ event_adapter = TypeAdapter[ChangeEvent](ChangeEvent)
 class PostgresChangeNotifier:
     def __init__(self, database_url: str) -> None:
         libpq_url = make_url(database_url).set(drivername="postgresql")
-        self._conninfo = libpq_url.render_as_string(hide_password=False)
+        self._conninfo = make_conninfo(
+            libpq_url.render_as_string(hide_password=False), **CONNECTION_PARAMETERS
+        )
 
     def publish_event(self, db_session: Session, event: ChangeEvent) -> None:
         db_session.execute(NOTIFY_STATEMENT, {"payload": event_adapter.dump_json(event).decode()})
@@ -39,4 +43,6 @@ class PostgresChangeNotifier:
                         on_event(event_adapter.validate_json(notification.payload))
             except psycopg.OperationalError:
                 logger.warning("change listener disconnected from the database; reconnecting")
-                await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+            except Exception:
+                logger.exception("change listener failed; reconnecting")
+            await asyncio.sleep(RECONNECT_DELAY_SECONDS)

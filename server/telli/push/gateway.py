@@ -14,4 +14,4 @@ class PushGateway(Protocol):
     def register(self, *, auth_session_id: UUID, token: str, platform: PushPlatform) -> None: ...
 
     def send(self, *, member_id: UUID, title: str, body: str, data: dict[str, str]) -> None:
-        """Deliver a message to each device of the member, or raise `PushDeliveryError`."""
+        """Send to each device of the member. `PushDeliveryError` means that none was reached."""

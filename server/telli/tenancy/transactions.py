@@ -6,7 +6,7 @@ from sqlalchemy import bindparam, event, select, update
 from sqlalchemy.orm import Session
 
 from telli.businesses.models import Business
-from telli.context import AppContext
+from telli.context import TransactionContext
 from telli.errors import NotFoundError
 from telli.live.notifier import RevisionChanged
 from telli.members.models import Member
@@ -29,7 +29,7 @@ LOCK_STATEMENT = (
 
 @contextmanager
 def begin_business_read(
-    context: AppContext, business_id: UUID, *, actor: Member | None = None
+    context: TransactionContext, business_id: UUID, *, actor: Member | None = None
 ) -> Iterator[BusinessScope]:
     with context.database.read_sessionmaker.begin() as db_session:
         yield BusinessScope(db_session, business_id, context.clock(), actor)
@@ -37,14 +37,18 @@ def begin_business_read(
 
 @contextmanager
 def begin_business_write(
-    context: AppContext, business_id: UUID, *, actor: Member | None = None
+    context: TransactionContext, business_id: UUID, *, actor: Member | None = None
 ) -> Iterator[WriteScope]:
     with context.database.write_sessionmaker.begin() as db_session:
         yield lock_business(context, db_session, business_id, actor=actor)
 
 
 def lock_business(
-    context: AppContext, db_session: Session, business_id: UUID, *, actor: Member | None = None
+    context: TransactionContext,
+    db_session: Session,
+    business_id: UUID,
+    *,
+    actor: Member | None = None,
 ) -> WriteScope:
     """Increment the business's revision, which serializes its writes until the commit."""
     business = db_session.scalar(LOCK_STATEMENT, {"business_id": business_id})
