@@ -6,36 +6,56 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 
 from sqlalchemy import Connection, NullPool, create_engine, make_url, text
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import ArgumentError, DBAPIError
 
 DEFAULT_DATABASE_URL = "postgresql:///telli_dev"
+DATABASE_URL_FORMAT = "postgresql://[user[:password]@][host[:port]]/database"
 
 
 def get_database_url() -> str:
-    return os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
+    database_url = os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
+    if not is_postgres_url(database_url):
+        # The value is not repeated: a password in a malformed URL cannot be masked.
+        raise SystemExit(f"DATABASE_URL must have the form {DATABASE_URL_FORMAT}")
+    return database_url
+
+
+def is_postgres_url(database_url: str) -> bool:
+    try:
+        url = make_url(database_url)
+    except (ArgumentError, ValueError):
+        return False
+    return url.drivername in ("postgresql", "postgresql+psycopg") and bool(url.database)
+
+
+def build_exit(summary: str, database_url: str, error: DBAPIError) -> SystemExit:
+    reason = str(error.orig).splitlines()[0]
+    # A formatted URL object masks its password.
+    return SystemExit(f"{summary} at DATABASE_URL={make_url(database_url)}: {reason}")
 
 
 def connect_to_server(database_url: str) -> Connection:
-    url = make_url(database_url)
-    engine = create_engine(
-        url.set(database="postgres"), isolation_level="AUTOCOMMIT", poolclass=NullPool
-    )
+    url = make_url(database_url).set(database="postgres")
+    engine = create_engine(url, isolation_level="AUTOCOMMIT", poolclass=NullPool)
     try:
         return engine.connect()
-    except OperationalError as error:
-        reason = str(error.orig).splitlines()[0]
-        raise SystemExit(f"Cannot connect to PostgreSQL at DATABASE_URL={url}: {reason}") from None
+    except DBAPIError as error:
+        raise build_exit("Cannot connect to PostgreSQL", database_url, error) from None
 
 
 def create_database_if_missing(database_url: str) -> None:
     name = make_url(database_url).database or ""
     with connect_to_server(database_url) as connection:
         statement = text("SELECT 1 FROM pg_database WHERE datname = :name")
-        if connection.scalar(statement, {"name": name}) is None:
-            quoted_name = connection.dialect.identifier_preparer.quote(name)
+        if connection.scalar(statement, {"name": name}):
+            return
+        quoted_name = connection.dialect.identifier_preparer.quote(name)
+        try:
             connection.execute(
                 text(f"CREATE DATABASE {quoted_name} TEMPLATE template0 ENCODING 'UTF8'")
             )
+        except DBAPIError as error:
+            raise build_exit("Cannot create the database", database_url, error) from None
 
 
 @contextmanager

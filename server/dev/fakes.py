@@ -10,6 +10,7 @@ from sqlalchemy.event import listen
 from sqlalchemy.orm import Session
 
 from telli.auth.models import PushPlatform
+from telli.clock import get_system_time
 from telli.live.notifier import ChangeEvent
 from telli.mail.mailer import Mail
 from telli.push.gateway import PushDeliveryError
@@ -27,11 +28,27 @@ class FakeClock:
 
 
 @dataclass
+class OffsetClock:
+    """Runs in real time, `offset` ahead of the system clock."""
+
+    offset: timedelta = timedelta()
+
+    def __call__(self) -> datetime:
+        return get_system_time() + self.offset
+
+
+@dataclass
 class FakeMailer:
     sent_mails: list[Mail] = field(default_factory=list)
 
     async def send_mail(self, mail: Mail) -> None:
         self.sent_mails.append(mail)
+
+
+class PrintingMailer(FakeMailer):
+    async def send_mail(self, mail: Mail) -> None:
+        await super().send_mail(mail)
+        print(f"Mail to {mail.recipient}: {mail.subject}\n{mail.body}", flush=True)
 
 
 @dataclass(frozen=True)
