@@ -1,10 +1,14 @@
 from datetime import datetime
+from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import MISSING, Field
 
 from telli.businesses.models import BusinessStatus
-from telli.schemas import ApiModel
+from telli.limits import MAX_ADDRESS_LENGTH
+from telli.schemas import ApiModel, Name, Phone, TrimmedText
+
+Address = Annotated[TrimmedText, Field(max_length=MAX_ADDRESS_LENGTH)]
 
 
 class BusinessRecord(ApiModel):
@@ -16,3 +20,13 @@ class BusinessRecord(ApiModel):
     created_at: datetime
     trial_ends_at: datetime
     status: BusinessStatus
+
+
+class BusinessCreate(ApiModel):
+    name: Name
+
+
+class BusinessUpdate(ApiModel):
+    name: Name | MISSING = MISSING
+    phone: Phone | MISSING | None = MISSING
+    address: Address | MISSING = MISSING

@@ -1,5 +1,7 @@
 from uuid import UUID
 
+from pydantic import MISSING
+
 from telli.members.models import Role
 from telli.schemas import ApiModel, SyncedRecord
 
@@ -16,3 +18,10 @@ class MemberRecord(SyncedRecord, PermissionFlags):
     name: str
     email: str
     role: Role
+
+
+class MemberUpdate(ApiModel):
+    can_create_booking: bool | MISSING = MISSING
+    can_edit_booking: bool | MISSING = MISSING
+    can_cancel_booking: bool | MISSING = MISSING
+    can_manage_packages: bool | MISSING = MISSING

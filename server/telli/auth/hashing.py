@@ -1,0 +1,25 @@
+import hmac
+import unicodedata
+
+from passlib.context import CryptContext
+
+from telli.settings import Settings
+
+# Plain bcrypt reads only 72 bytes, which is 36 Turkish letters.
+password_context = CryptContext(schemes=["bcrypt_sha256"])
+
+
+def hash_password(password: str) -> str:
+    """Slow by design: call it outside transactions."""
+    return password_context.hash(unicodedata.normalize("NFC", password))
+
+
+def verify_password(password: str, password_hash: str | None) -> bool:
+    """If `password_hash` is None, passlib verifies a dummy hash, which takes equally long."""
+    return password_context.verify(unicodedata.normalize("NFC", password), password_hash)
+
+
+def compute_keyed_hash(settings: Settings, *, namespace: str, value: str) -> str:
+    """Hash a guessable `value` so that a copy of the database is not enough to recover it."""
+    key = settings.jwt_secret.get_secret_value().encode()
+    return hmac.new(key, f"{namespace}:{value}".encode(), "sha256").hexdigest()
