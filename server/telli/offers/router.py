@@ -4,12 +4,11 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from telli.auth.access import AnyMember, Owner
-from telli.errors import NotFoundError
 from telli.offers import service
 from telli.offers.models import Offer
 from telli.offers.schemas import OfferCreate, OfferRecord
 from telli.tenancy.pagination import Page, PageQuery, fetch_page
-from telli.tenancy.records import get_record, select_records
+from telli.tenancy.records import select_records
 
 router = APIRouter(prefix="/offers", tags=["offers"])
 
@@ -31,10 +30,8 @@ def create_offer(caller: Owner, body: OfferCreate) -> OfferRecord:
 
 @router.get("/{id}")
 def get_offer(caller: AnyMember, id: UUID) -> OfferRecord:
-    if not caller.member.is_owner:
-        raise NotFoundError(Offer.__name__, id)
     with caller.begin_read() as scope:
-        return OfferRecord.model_validate(get_record(scope, Offer, id))
+        return OfferRecord.model_validate(service.get_visible_offer(scope, id))
 
 
 @router.delete("/{id}", status_code=204)
