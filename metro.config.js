@@ -9,4 +9,8 @@ if (!/^https:\/\/\S+$/.test(apiUrl)) {
   );
 }
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+// Metro's cache key ignores inlined variables, so a build would reuse an earlier build's address.
+config.cacheVersion = apiUrl;
+
+module.exports = config;

@@ -31,6 +31,8 @@ export const filePicker: FilePicker = {
     // The system picker runs in its own process and needs no permission.
     const { assets } = await launchImageLibraryAsync({
       mediaTypes: "images",
+      // The server cannot read HEIC. iOS converts it to JPEG in this mode, and Android does so
+      // when `quality` is below 1. Both keep a PNG and its transparency.
       preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
       quality: 0.9,
     });

@@ -1,5 +1,6 @@
 import {
-  cancelAllScheduledNotificationsAsync,
+  cancelScheduledNotificationAsync,
+  getAllScheduledNotificationsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
 } from "expo-notifications";
@@ -9,6 +10,9 @@ import type { LocalNotification, ScheduledNotification } from "./types";
 
 /** Must equal `defaultChannel` in app.config.ts, which pushes use. */
 export const CHANNEL_ID = "reminders";
+
+// iOS truncates a trigger to whole seconds, and throws unless the result is in the future.
+const MIN_TRIGGER_DELAY_MS = 2000;
 
 let lastReplacement: Promise<unknown> = Promise.resolve();
 
@@ -20,9 +24,20 @@ async function scheduleNotification(
   await scheduleNotificationAsync({ identifier: id, content, trigger });
 }
 
+async function cancelScheduledExcept(retainedIds: ReadonlySet<string>): Promise<void> {
+  for (const { identifier } of await getAllScheduledNotificationsAsync()) {
+    if (!retainedIds.has(identifier)) await cancelScheduledNotificationAsync(identifier);
+  }
+}
+
+/**
+ * Scheduling an existing id replaces that notification. Cancelling everything first would lose
+ * reminders if the system suspended the app before the loop ends.
+ */
 async function writeSchedule(notifications: readonly ScheduledNotification[]): Promise<void> {
-  await cancelAllScheduledNotificationsAsync();
+  await cancelScheduledExcept(new Set(notifications.map(({ id }) => id)));
   for (const notification of notifications) {
+    if (notification.triggerAt.getTime() - Date.now() < MIN_TRIGGER_DELAY_MS) continue;
     await scheduleNotification(notification, {
       type: SchedulableTriggerInputTypes.DATE,
       date: notification.triggerAt,

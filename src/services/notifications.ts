@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 
 import { CHANNEL_ID, presentNow, replaceScheduled } from "./notificationSchedule";
 import { subscribeToTaps } from "./notificationTaps";
+import { getPushToken } from "./pushToken";
 import type { Notifications } from "./types";
 
 const FOREGROUND_BEHAVIOR: ExpoNotifications.NotificationBehavior = {
@@ -38,16 +39,6 @@ export const notifications: Notifications = {
     return granted ? "granted" : "denied";
   },
 
-  async getPushToken() {
-    try {
-      const pushToken = await ExpoNotifications.getDevicePushTokenAsync();
-      return { token: String(pushToken.data), platform: Platform.OS === "ios" ? "ios" : "android" };
-    } catch {
-      // Expo Go on Android and builds without push credentials have no token.
-      return null;
-    }
-  },
-
   async clearAll() {
     // Android needs Firebase and a connection to delete its token. Sign-out must not depend on them.
     ExpoNotifications.unregisterForNotificationsAsync().catch(() => undefined);
@@ -56,6 +47,7 @@ export const notifications: Notifications = {
     await ExpoNotifications.dismissAllNotificationsAsync();
   },
 
+  getPushToken,
   presentNow,
   replaceScheduled,
   subscribeToTaps,

@@ -11,6 +11,9 @@ import type { FileType } from "./fileTypes";
 import type { Sharing } from "./types";
 
 const A4_SIZE_POINTS = { width: 595, height: 842 };
+// Web views omit background colours and gradients when printing, unless told otherwise.
+const PRINT_BACKGROUNDS_STYLE =
+  "<style>html { -webkit-print-color-adjust: exact; print-color-adjust: exact; }</style>";
 
 /**
  * Returns a path in the cache and deletes the previously shared file. Deleting a file right after
@@ -44,7 +47,7 @@ export const sharing: Sharing = {
 
   async sharePdf({ fileName, html, marginPoints }) {
     const { uri } = await printToFileAsync({
-      html,
+      html: html + PRINT_BACKGROUNDS_STYLE,
       ...A4_SIZE_POINTS,
       // iOS reads `margins`; Android reads the `@page` rule in `html`.
       margins: { top: marginPoints, right: marginPoints, bottom: marginPoints, left: marginPoints },
