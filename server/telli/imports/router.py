@@ -1,3 +1,22 @@
-from fastapi import APIRouter
+from typing import Annotated
 
-router = APIRouter(tags=["imports"])
+from fastapi import APIRouter, Query, UploadFile
+
+from telli.auth.access import Owner
+from telli.imports import service
+from telli.imports.schemas import ImportReport
+from telli.limits import MAX_UPLOAD_BYTES
+
+router = APIRouter(prefix="/imports", tags=["imports"])
+
+
+@router.post("", max_body_size=MAX_UPLOAD_BYTES)
+def import_bookings(
+    caller: Owner,
+    file: UploadFile,
+    is_dry_run: Annotated[bool, Query(alias="dryRun")] = False,
+    sheet_name: Annotated[str | None, Query(alias="sheetName")] = None,
+) -> ImportReport:
+    """Read an xlsx or CSV file and, unless it is a dry run, store its valid rows."""
+    content = file.file.read()
+    return service.import_bookings(caller, content, sheet_name=sheet_name, is_dry_run=is_dry_run)

@@ -1,0 +1,50 @@
+from collections.abc import Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from telli.bookings.models import Booking
+from telli.clients.models import Client
+from telli.halls.models import Hall
+from telli.imports.vocabulary import ERASED_CLIENT_TERM, Term
+from telli.packages.models import Package, PackagePrice
+from telli.payments.models import BookingMoney, Payment
+from telli.payments.queries import get_paid_amounts
+from telli.tenancy.records import ModelT, select_records
+from telli.tenancy.scopes import BusinessScope
+
+
+@dataclass(frozen=True)
+class ExportRecords:
+    """One snapshot of a business's records. The mappings' keys are record ids."""
+
+    halls: dict[UUID, Hall]
+    clients: dict[UUID, Client]
+    """Without erased clients."""
+    bookings: dict[UUID, Booking]
+    booking_money: dict[UUID, BookingMoney]
+    paid_amounts: dict[UUID, int]
+    payments: Sequence[Payment]
+    packages: dict[UUID, Package]
+    package_prices: dict[UUID, PackagePrice]
+
+    def get_client_name(self, booking: Booking) -> str | Term:
+        client = self.clients.get(booking.client_id)
+        return client.name if client else ERASED_CLIENT_TERM
+
+
+def load_export_records(scope: BusinessScope) -> ExportRecords:
+    payments = select_records(scope, Payment).order_by(Payment.receipt_number)
+    return ExportRecords(
+        halls=load_records_by_id(scope, Hall),
+        clients=load_records_by_id(scope, Client),
+        bookings=load_records_by_id(scope, Booking),
+        booking_money=load_records_by_id(scope, BookingMoney),
+        paid_amounts=get_paid_amounts(scope),
+        payments=scope.db_session.scalars(payments).all(),
+        packages=load_records_by_id(scope, Package),
+        package_prices=load_records_by_id(scope, PackagePrice),
+    )
+
+
+def load_records_by_id(scope: BusinessScope, model: type[ModelT]) -> dict[UUID, ModelT]:
+    return {record.id: record for record in scope.db_session.scalars(select_records(scope, model))}
