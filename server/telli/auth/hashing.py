@@ -15,7 +15,10 @@ def hash_password(password: str) -> str:
 
 
 def verify_password(password: str, password_hash: str | None) -> bool:
-    """If `password_hash` is None, passlib verifies a dummy hash, which takes equally long."""
+    if password_hash is None:
+        # Hashing takes as long as verifying, so the timing does not reveal a missing account.
+        hash_password(password)
+        return False
     return password_context.verify(unicodedata.normalize("NFC", password), password_hash)
 
 

@@ -2,6 +2,7 @@ from email.message import EmailMessage
 from email.utils import formatdate, make_msgid
 
 import aiosmtplib
+from email_validator import validate_email
 
 from telli.mail.mailer import Mail
 from telli.settings import Settings
@@ -30,7 +31,8 @@ class SmtpMailer:
     def _build_message(self, mail: Mail) -> EmailMessage:
         message = EmailMessage()
         message["From"] = self._settings.mail_from
-        message["To"] = mail.recipient
+        # Servers without SMTPUTF8 accept a domain with Turkish letters only as Punycode.
+        message["To"] = validate_email(mail.recipient, check_deliverability=False).ascii_email
         message["Subject"] = mail.subject
         message["Date"] = formatdate(usegmt=True)
         message["Message-ID"] = make_msgid(domain=self._settings.public_base_url.host)
