@@ -19,6 +19,7 @@ from telli.halls.models import Hall
 from telli.history.models import HistoryAction
 from telli.history.service import record_history
 from telli.packages.models import Package
+from telli.payments.service import reset_refund_decision
 from telli.tenancy.records import get_record, insert_record, require_unused_id
 from telli.tenancy.scopes import WriteScope
 from telli.waitlist.notifications import notify_freed_slots
@@ -62,17 +63,16 @@ def update_booking(scope: WriteScope, booking_id: UUID, body: BookingUpdate) -> 
         return booking
 
     slot = booking.slot._replace(**{name: changes[name] for name in changes.keys() & SLOT_FIELDS})
-    is_moved = slot != booking.slot
     hall = get_record(scope, Hall, slot.hall_id)
     check_references(scope, changes)
-    if is_moved:
+    if slot != booking.slot:
         check_move(scope, booking, hall, slot)
     if "hall_id" in changes or "guest_count" in changes:
         check_capacity(hall, changes.get("guest_count", booking.guest_count))
     update_occupancy(scope, booking, hall, slot, changes)
-
-    edit_action = HistoryAction.MOVED if is_moved else HistoryAction.UPDATED
-    apply_changes(scope, booking, transition or edit_action, changes)
+    if booking.status is BookingStatus.CANCELLED and "status" in changes:
+        reset_refund_decision(scope, booking.id)
+    apply_changes(scope, booking, get_history_action(transition, changes), changes)
     return booking
 
 
@@ -109,3 +109,12 @@ def update_occupancy(
         claim_slot(scope, slot, booking_id=booking.id, client_id=client_id)
     if was_active and (is_moved or not is_active):
         notify_freed_slots(scope, [booking.slot])
+
+
+def get_history_action(transition: HistoryAction | None, changes: BookingValues) -> HistoryAction:
+    """Name an update after its most significant change."""
+    if transition is not None and changes.keys() & {"status", "cancellation_cause"}:
+        return transition
+    if changes.keys() & SLOT_FIELDS:
+        return HistoryAction.MOVED
+    return HistoryAction.EXTENDED if "option_expires_at" in changes else HistoryAction.UPDATED

@@ -45,3 +45,21 @@ def test_list_halls_continues_from_next_cursor(owner_client):
 
     assert [hall["id"] for hall in page["items"]] == hall_ids[2:]
     assert page["nextCursor"] is None
+
+
+def test_create_hall_orders_and_deduplicates_sessions(owner_client):
+    hall = create_hall(owner_client, sessions=["evening", "day", "evening"])
+
+    assert hall["sessions"] == ["day", "evening"]
+
+
+def test_staff_can_read_a_hall(staff_client, hall):
+    assert staff_client.get(f"/halls/{hall['id']}").json() == hall
+
+
+def test_staff_cannot_create_a_hall(staff_client):
+    assert staff_client.post("/halls", json=build_hall()).status_code == 403
+
+
+def test_staff_cannot_update_a_hall(staff_client, hall):
+    assert staff_client.patch(f"/halls/{hall['id']}", json={"name": "Bahçe"}).status_code == 403
