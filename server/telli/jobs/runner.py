@@ -3,6 +3,7 @@
 import logging
 from uuid import UUID
 
+from telli.auth.cleanup import delete_stale_auth_records
 from telli.context import AppContext
 from telli.jobs.business_jobs import BUSINESS_JOBS, BusinessJob
 from telli.push.delivery import deliver_pending_pushes
@@ -15,6 +16,7 @@ def run_all_jobs(context: AppContext) -> int:
     """Run every job once, and return the number of business updates that failed."""
     failure_count = run_business_jobs(context)
     deliver_pending_pushes(context)
+    delete_stale_auth_records(context)
     return failure_count
 
 

@@ -4,6 +4,7 @@ from datetime import UTC
 
 from apscheduler.schedulers.background import BackgroundScheduler
 
+from telli.auth.cleanup import delete_stale_auth_records
 from telli.clock import get_system_time
 from telli.context import AppContext
 from telli.database import DATABASE_UNAVAILABLE_ERRORS
@@ -17,6 +18,7 @@ Job = Callable[[AppContext], object]
 INTERVAL_SECONDS_BY_JOB: dict[Job, int] = {
     deliver_pending_pushes: 2,
     run_business_jobs: 15,
+    delete_stale_auth_records: 3_600,
 }
 
 

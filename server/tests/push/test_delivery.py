@@ -3,6 +3,7 @@ from datetime import timedelta
 
 import pytest
 
+from telli.jobs.runner import run_business_jobs
 from telli.push.delivery import (
     CLAIM_TIMEOUT,
     MAX_PUSH_AGE,
@@ -11,7 +12,6 @@ from telli.push.delivery import (
     claim_next_push,
     deliver_pending_pushes,
 )
-from telli.jobs.runner import run_business_jobs
 
 pytestmark = pytest.mark.usefixtures("option")
 

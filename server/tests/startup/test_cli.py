@@ -1,9 +1,8 @@
 import os
 import subprocess
 import sys
-from pathlib import Path
-from telli.jobs.runner import run_all_jobs
 from datetime import UTC, datetime, timedelta
+from pathlib import Path
 from uuid import uuid4
 
 import pytest
@@ -14,6 +13,7 @@ from dev.databases import create_temporary_database
 from dev.fakes import FakeClock
 from telli import cli
 from telli.clock import get_system_time
+from telli.jobs.runner import run_all_jobs
 from tests.support.jobs import load_business
 from tests.support.records import build_hall
 from tests.support.server_process import build_server_environment, wait_until
@@ -66,7 +66,9 @@ def test_unreachable_database_gives_one_line_without_the_password(monkeypatch, t
 def test_run_jobs_expires_an_ended_trial(database_url, tmp_path, owner_client, business_id):
     environment = os.environ | build_server_environment(database_url, tmp_path)
 
-    subprocess.run([Path(sys.executable).with_name("telli"), "run-jobs"], env=environment, check=True)
+    subprocess.run(
+        [Path(sys.executable).with_name("telli"), "run-jobs"], env=environment, check=True
+    )
 
     assert load_business(owner_client).status == "expired"
 
