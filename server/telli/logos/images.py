@@ -8,7 +8,7 @@ from telli.errors import DomainError, ErrorCode
 
 ACCEPTED_FORMATS = ("PNG", "JPEG", "WEBP", "GIF")
 MAX_PIXEL_COUNT = 60_000_000
-MAX_LOGO_SIZE = (512, 512)
+MAX_SIDE_LENGTH = 512
 # Artwork in this range of mean brightness is visible on both a dark card and white paper.
 MIN_VISIBLE_BRIGHTNESS = 100
 MAX_VISIBLE_BRIGHTNESS = 220
@@ -18,7 +18,7 @@ BACKGROUND_MARGIN_RATIO = 0.12
 
 
 def normalize_logo(content: bytes) -> bytes:
-    """Return `content` as an upright PNG within `MAX_LOGO_SIZE` that has no metadata."""
+    """Return `content` as an upright PNG within `MAX_SIDE_LENGTH` that has no metadata."""
     image = ensure_contrast(decode_image(content))
     image.info.clear()
     output = BytesIO()
@@ -30,15 +30,21 @@ def decode_image(content: bytes) -> Image.Image:
     try:
         with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as source:
             check_pixel_count(source.width * source.height)
-            source.draft("RGB", MAX_LOGO_SIZE)
+            source.draft("RGB", (MAX_SIDE_LENGTH, MAX_SIDE_LENGTH))
             ImageOps.exif_transpose(source, in_place=True)
             image = source.convert("RGBA")
     # Pillow reports some malformed chunks as SyntaxError or ValueError.
     except (OSError, SyntaxError, ValueError, Image.DecompressionBombError) as error:
         message = f"file is not a readable image in one of {', '.join(ACCEPTED_FORMATS)}"
         raise DomainError(ErrorCode.INVALID_IMAGE, message) from error
-    image.thumbnail(MAX_LOGO_SIZE, Image.Resampling.LANCZOS)
-    return image
+    return shrink_image(image)
+
+
+def shrink_image(image: Image.Image) -> Image.Image:
+    # Image.thumbnail rounds the short side of a very narrow image down to 0 pixels.
+    scale = min(1, MAX_SIDE_LENGTH / max(image.size))
+    width, height = (max(1, round(side_length * scale)) for side_length in image.size)
+    return image.resize((width, height), Image.Resampling.LANCZOS)
 
 
 def check_pixel_count(pixel_count: int) -> None:
@@ -62,6 +68,5 @@ def ensure_contrast(image: Image.Image) -> Image.Image:
 
 def add_background(image: Image.Image, color: str) -> Image.Image:
     padded_image = ImageOps.expand(image, round(min(image.size) * BACKGROUND_MARGIN_RATIO))
-    result = Image.alpha_composite(Image.new("RGBA", padded_image.size, color), padded_image)
-    result.thumbnail(MAX_LOGO_SIZE, Image.Resampling.LANCZOS)
-    return result
+    background = Image.new("RGBA", padded_image.size, color)
+    return shrink_image(Image.alpha_composite(background, padded_image))

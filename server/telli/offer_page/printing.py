@@ -2,15 +2,16 @@
 
 from dataclasses import dataclass
 from math import ceil
+from statistics import fmean
 from textwrap import wrap
 
 from telli.businesses.models import Business
 from telli.formatting import format_amount
 from telli.logos.storage import read_logo_data_url
-from telli.offer_page.static_files import read_asset_data_url
 from telli.offer_page.texts import TEXTS
 from telli.offers.schemas import OfferPackage, OfferRecord
 from telli.settings import Settings
+from telli.static_files import read_asset_data_url
 from telli.templating import render_template
 
 TEXT_WIDTH = 74
@@ -19,8 +20,8 @@ TEXT_HEIGHT = 80
 COLUMN_GAP = 3
 BUSINESS_NAME_FONT_SIZE = 2
 # Ratios to the font size.
-CHARACTER_WIDTH = 0.5
-CAPITAL_WIDTH = 0.68
+LOWERCASE_WIDTH = 0.45
+CAPITAL_WIDTH = 0.7
 SPACED_CAPITAL_WIDTH = 0.95
 SERIF_LINE_HEIGHT = 1.15
 ITEM_SPACING = 0.4
@@ -39,9 +40,10 @@ LAYOUTS = (
     CardLayout(title_font_size=9, item_font_size=4.6, column_count=1),
     CardLayout(title_font_size=8, item_font_size=3.8, column_count=1),
     CardLayout(title_font_size=7, item_font_size=3, column_count=1),
+    CardLayout(title_font_size=5.5, item_font_size=2.8, column_count=1),
     CardLayout(title_font_size=7, item_font_size=3, column_count=2),
     CardLayout(title_font_size=6.5, item_font_size=2.4, column_count=2),
-    CardLayout(title_font_size=6.5, item_font_size=2.1, column_count=3),
+    CardLayout(title_font_size=6.5, item_font_size=2, column_count=3),
     CardLayout(title_font_size=5.5, item_font_size=1.8, column_count=3),
     CardLayout(title_font_size=4, item_font_size=1.5, column_count=3),
 )
@@ -91,7 +93,11 @@ def estimate_height(package: OfferPackage, layout: CardLayout) -> float:
 
 
 def estimate_text_height(text: str, font_size: float, width: float, line_height: float) -> float:
-    character_width = CAPITAL_WIDTH if text.isupper() else CHARACTER_WIDTH
+    if not text:
+        return 0
+    character_width = fmean(
+        CAPITAL_WIDTH if character.isupper() else LOWERCASE_WIDTH for character in text
+    )
     return count_lines(text, width / (font_size * character_width)) * font_size * line_height
 
 

@@ -7,12 +7,13 @@ from fastapi.responses import FileResponse
 from telli.auth.access import AnyMember
 from telli.businesses.models import Business
 from telli.context import Context
+from telli.documents.schemas import HtmlDocument
 from telli.errors import DomainError, ErrorCode
 from telli.offer_page import pages, service
 from telli.offer_page.printing import render_cards
-from telli.offer_page.static_files import ASSET_DIRECTORY, MEDIA_TYPES_BY_FILE_NAME
-from telli.offers.schemas import OfferCards, OfferRecord
+from telli.offers.schemas import OfferRecord
 from telli.offers.service import get_visible_offer
+from telli.static_files import ASSET_DIRECTORY, MEDIA_TYPES_BY_FILE_NAME
 from telli.tenancy.transactions import begin_business_write
 
 ASSET_HEADERS = {"Cache-Control": "public, max-age=604800"}
@@ -64,11 +65,11 @@ def choose_package(
 
 
 @router.get("/offers/{id}/cards")
-def get_offer_cards(caller: AnyMember, id: UUID) -> OfferCards:
+def get_offer_cards(caller: AnyMember, id: UUID) -> HtmlDocument:
     with caller.begin_read() as scope:
         offer = OfferRecord.model_validate(get_visible_offer(scope, id))
         business = scope.db_session.get_one(Business, scope.business_id)
-    return OfferCards(html=render_cards(caller.context.settings, offer, business))
+    return HtmlDocument(html=render_cards(caller.context.settings, offer, business))
 
 
 @router.get("/assets/{file_name}", include_in_schema=False)

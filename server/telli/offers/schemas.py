@@ -51,7 +51,3 @@ class OfferCreate(ApiModel):
     package_ids: PackageIds = Field(description="Distinct ids, in the order of the cards")
     show_prices: bool
     language: Language = Language.TURKISH
-
-
-class OfferCards(ApiModel):
-    html: str = Field(description="A self-contained A4 document with one card per page")

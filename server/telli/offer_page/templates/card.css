@@ -1,17 +1,5 @@
 {# The card's lengths are in em, so the font size of .card scales all of it. #}
-{% for family, weight, file_name in [
-  ("Cormorant Garamond", 500, "cormorant-garamond-500.woff2"),
-  ("Cormorant Garamond", 700, "cormorant-garamond-700.woff2"),
-  ("Inter", 400, "inter-400.woff2"),
-  ("Inter", 600, "inter-600.woff2"),
-] %}
-@font-face {
-  font-family: "{{ family }}";
-  font-weight: {{ weight }};
-  font-display: swap;
-  src: url("{{ get_asset_url(file_name) }}") format("woff2");
-}
-{% endfor %}
+{% include "assets/fonts.css" %}
 
 :root {
   --background: #0c0c1b;
@@ -130,12 +118,12 @@ body {
   font-family: var(--serif);
   font-size: 1.32em;
   font-weight: 500;
-  line-height: 1.15;
+  line-height: 1.08;
   list-style: none;
 }
 
 .card-items li {
-  padding: 0.2em 0;
+  padding: 0.24em 0;
   break-inside: avoid;
   text-wrap: balance;
 }
@@ -145,6 +133,7 @@ body {
   color: var(--text-secondary);
   font-size: 0.82em;
   white-space: pre-line;
+  text-wrap: balance;
 }
 
 .card-price {

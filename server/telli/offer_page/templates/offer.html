@@ -23,7 +23,7 @@
 <header>
   {% include "offer_page/templates/logo.html" %}
   <h1 class="heading">{{ heading }}</h1>
-  <p class="secondary">{{ summary }} · <span class="deadline">{{ deadline }}</span></p>
+  <p class="secondary">{{ summary }}<span class="separator">&nbsp;·&nbsp;</span><span class="deadline">{{ deadline }}</span></p>
 </header>
 
 <main>

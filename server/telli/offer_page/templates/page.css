@@ -47,6 +47,11 @@ body {
   white-space: nowrap;
 }
 
+@media (max-width: 23rem) {
+  .separator { display: none; }
+  .deadline { display: block; }
+}
+
 .packages {
   display: flex;
   flex-wrap: wrap;
@@ -147,7 +152,7 @@ footer {
   display: flex;
   flex-direction: column;
   align-items: center;
-  gap: 0.5rem;
+  gap: 0.625rem;
   margin-top: 2rem;
 }
 

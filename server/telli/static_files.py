@@ -1,7 +1,4 @@
-"""The fonts and images in `assets/`.
-
-The fonts are subsets: Latin-1, Latin Extended-A, punctuation, ₺ and lining numerals.
-"""
+"""The fonts and images in `assets/`."""
 
 from base64 import b64encode
 from functools import cache
