@@ -1,6 +1,7 @@
 import type { ExpoConfig } from "expo/config";
 
-const APPLICATION_ID = "app.telli.mobile";
+// Must equal the server's IOS_BUNDLE_ID, which addresses pushes to this app.
+const APPLICATION_ID = "app.telli";
 const ACTION_COLOR = { light: "#4E3975", dark: "#C9B6F2" };
 const BRAND_BACKGROUND_COLOR = { light: "#2B1F45", dark: "#0C0C1B" };
 

@@ -50,7 +50,7 @@ export class FakeSharing implements Sharing, SharingRecords {
   };
 
   shareViewImage: Sharing["shareViewImage"] = async ({ fileName, view }) => {
-    const dataUrl = await captureRef(view, { format: "png", result: "data-uri" });
+    const dataUrl = await captureRef({ current: view }, { format: "png", result: "data-uri" });
     this.images.push({ fileName, dataUrl });
     downloadUrl(dataUrl, sanitizeFileName(fileName, ".png"));
   };

@@ -60,7 +60,7 @@ export const sharing: Sharing = {
   },
 
   async shareViewImage({ fileName, view }) {
-    const base64 = await captureRef(view, { format: "png", result: "base64" });
+    const base64 = await captureRef({ current: view }, { format: "png", result: "base64" });
     const file = prepareOutputFile(fileName, PNG);
     file.write(base64, { encoding: "base64" });
     await shareFile(file, PNG);
