@@ -15,6 +15,7 @@ from telli.payments.models import BookingMoney, Payment
 from telli.payments.queries import select_unvoided_payments
 from telli.payments.service import summarize_money
 from telli.settings import Settings
+from telli.static_files import read_asset_data_url
 from telli.templating import render_template
 from telli.tenancy.records import find_record, get_record
 from telli.tenancy.scopes import BusinessScope
@@ -38,7 +39,7 @@ def render_contract(
     return render_template(
         "documents/templates/contract.html",
         **build_locale_variables(language),
-        **load_booking_variables(scope, settings, booking),
+        **load_shared_variables(scope, settings, booking),
         package=find_record(scope, Package, booking.package_id) if booking.package_id else None,
         money=summarize_money(scope, money) if money else None,
         payments=scope.db_session.scalars(payments_statement).all(),
@@ -55,12 +56,12 @@ def render_receipt(
     return render_template(
         "documents/templates/receipt.html",
         **build_locale_variables(language),
-        **load_booking_variables(scope, settings, booking),
+        **load_shared_variables(scope, settings, booking),
         payment=payment,
     )
 
 
-def load_booking_variables(
+def load_shared_variables(
     scope: BusinessScope, settings: Settings, booking: Booking
 ) -> dict[str, object]:
     """Load the template variables that both documents use. `client` is None once erased."""
@@ -68,6 +69,7 @@ def load_booking_variables(
     # An option past its expiry counts as cancelled before the job has changed its status.
     occupying_statement = select_occupying_bookings(scope).where(Booking.id == booking.id)
     return {
+        "get_asset_url": read_asset_data_url,
         "business": business,
         "logo_url": read_logo_data_url(settings, business.logo_id),
         "booking": booking,

@@ -5,7 +5,7 @@
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <title>{{ self.heading() }} · {{ business.name }}</title>
   <style>
-    FONTS
+    {% include "assets/fonts.css" %}
     {% include "documents/templates/document.css" %}
   </style>
 </head>

@@ -37,7 +37,7 @@ body {
 h1, h2, .business-name, .summary dd, .digits, .words, .notice strong {
   font-family: var(--heading-font);
   font-variant-numeric: lining-nums;
-  font-weight: 600;
+  font-weight: 700;
   line-height: 1.15;
 }
 
