@@ -55,6 +55,11 @@
   {% endif %}
   <p class="term">{{ paragraph }}</p>
   {% if loop.last %}
+  {# Identifies the booking when the signed page is not the first. #}
+  <p class="remark secondary">
+    {{ texts.contract.heading }} · {{ format_date(booking.date) }} ·
+    {{ texts.sessions[booking.session] }} · {{ hall.name }}
+  </p>
   {{ components.render_signatures() }}
   {% endif %}
 </div>

@@ -16,7 +16,9 @@
   @bottom-center {
     content: counter(page) " / " counter(pages);
     color: #55515f;
-    font: 7.5pt Inter, sans-serif;
+    font:
+      7.5pt Inter,
+      sans-serif;
   }
 }
 
@@ -27,21 +29,34 @@
 }
 
 body {
+  /* Chromium clips a border that touches the page margin. */
+  padding: 0 1pt;
   color: var(--text);
-  font: 9.5pt/1.45 Inter, sans-serif;
+  font:
+    9.5pt/1.45 Inter,
+    sans-serif;
   overflow-wrap: anywhere;
   -webkit-print-color-adjust: exact;
   -webkit-text-size-adjust: 100%;
 }
 
-h1, h2, .business-name, .summary dd, .digits, .words, .notice strong {
+h1,
+h2,
+.business-name,
+.summary dd,
+.digits,
+.words,
+.notice strong {
   font-family: var(--heading-font);
   font-variant-numeric: lining-nums;
   font-weight: 700;
   line-height: 1.15;
 }
 
-h1 { font-size: 27pt; margin-bottom: 3pt; }
+h1 {
+  font-size: 27pt;
+  margin-bottom: 3pt;
+}
 
 h2 {
   display: flex;
@@ -51,9 +66,14 @@ h2 {
   font-size: 15pt;
 }
 
-h2::after { content: ""; flex: 1; border-top: 0.5pt solid var(--gold); }
+h2::after {
+  content: "";
+  flex: 1;
+  border-top: 0.5pt solid var(--gold);
+}
 
-dt, th {
+dt,
+th {
   padding-bottom: 2pt;
   color: var(--gold-text);
   font-size: 7pt;
@@ -62,15 +82,41 @@ dt, th {
   text-transform: uppercase;
 }
 
-strong, .field dd { font-weight: 600; }
-.name { font-size: 10.5pt; font-weight: 600; }
-.secondary, .field .secondary { color: var(--secondary-text); font-size: 8.5pt; font-weight: 400; }
-.multiline { white-space: pre-line; }
-.keep-together { break-inside: avoid; }
+strong,
+.field dd {
+  font-weight: 600;
+}
+.name {
+  font-size: 10.5pt;
+  font-weight: 600;
+}
+.secondary,
+.field .secondary {
+  color: var(--secondary-text);
+  font-size: 8.5pt;
+  font-weight: 400;
+}
+.multiline {
+  white-space: pre-line;
+}
+.keep-together {
+  break-inside: avoid;
+}
 
-.letterhead { text-align: center; }
-.logo { display: block; max-width: 150pt; max-height: 48pt; margin: 0 auto 6pt; }
-.business-name { color: var(--gold-text); font-size: 18pt; letter-spacing: 0.03em; }
+.letterhead {
+  text-align: center;
+}
+.logo {
+  display: block;
+  max-width: 150pt;
+  max-height: 48pt;
+  margin: 0 auto 6pt;
+}
+.business-name {
+  color: var(--gold-text);
+  font-size: 18pt;
+  letter-spacing: 0.03em;
+}
 
 .ornament {
   display: block;
@@ -82,35 +128,121 @@ strong, .field dd { font-weight: 600; }
   stroke-width: 0.6;
 }
 
-.notice { margin-top: 14pt; padding: 8pt 14pt; border: 1pt solid var(--text); text-align: center; }
-.notice strong { font-size: 15pt; }
+.notice {
+  margin-top: 14pt;
+  padding: 8pt 14pt;
+  border: 1pt solid var(--text);
+  text-align: center;
+}
+.notice strong {
+  font-size: 15pt;
+}
 
-.columns { display: flex; gap: 32pt; }
-.columns > * { flex: 1; }
-.fields { display: flex; justify-content: space-between; gap: 16pt; }
-.fields .field { flex: none; max-width: 30%; }
+.columns {
+  display: flex;
+  gap: 32pt;
+}
+.columns > * {
+  flex: 1;
+}
+.fields {
+  display: flex;
+  justify-content: space-between;
+  gap: 16pt;
+}
+.fields .field {
+  flex: none;
+  max-width: 30%;
+}
 
-.menu { columns: 2; column-gap: 32pt; margin: 4pt 0; }
-.menu li { margin-left: 12pt; padding: 1pt 0; break-inside: avoid; }
-.menu li::marker { color: var(--gold); }
+.menu {
+  columns: 2;
+  column-gap: 32pt;
+  margin: 4pt 0;
+}
+.menu li {
+  margin-left: 12pt;
+  padding: 1pt 0;
+  break-inside: avoid;
+}
+.menu li::marker {
+  color: var(--gold);
+}
 
-table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
-tr { break-inside: avoid; }
-th { text-align: left; }
-td { padding: 4pt 0; border-top: 0.5pt solid var(--border); }
-.amount { font-weight: 600; text-align: right; }
+table {
+  width: 100%;
+  border-collapse: collapse;
+  font-variant-numeric: tabular-nums;
+}
+tr {
+  break-inside: avoid;
+}
+th {
+  text-align: left;
+}
+td {
+  padding: 4pt 0;
+  border-top: 0.5pt solid var(--border);
+}
+.amount {
+  font-weight: 600;
+  text-align: right;
+}
 
-.summary { display: flex; padding: 9pt 0; border: 2.5pt double var(--gold); text-align: center; }
-.summary .field { flex: auto; padding: 0 6pt; }
-.summary .field + .field { border-left: 0.5pt solid var(--border); }
-.summary dd { font-size: 16pt; white-space: nowrap; }
+.summary {
+  display: flex;
+  padding: 9pt 0;
+  border: 2.5pt double var(--gold);
+  text-align: center;
+}
+.summary .field {
+  flex: auto;
+  padding: 0 6pt;
+}
+.summary .field + .field {
+  border-left: 0.5pt solid var(--border);
+}
+.summary dd {
+  font-size: 16pt;
+  white-space: nowrap;
+}
 
-.term { padding-bottom: 5pt; font-size: 9pt; white-space: pre-wrap; orphans: 3; widows: 3; }
+.term {
+  padding-bottom: 5pt;
+  font-size: 9pt;
+  white-space: pre-wrap;
+  orphans: 3;
+  widows: 3;
+}
 
-.receipt-amount { margin: 24pt 0; padding: 22pt 28pt; border: 2.5pt double var(--gold); text-align: center; }
-.digits { font-size: 42pt; }
-.words { margin: 6pt 0 2pt; font-size: 14pt; }
-.voided { text-decoration: line-through; }
+.receipt-amount {
+  margin: 16pt 0;
+  padding: 16pt 28pt;
+  border: 2.5pt double var(--gold);
+  text-align: center;
+}
+.digits {
+  font-size: 42pt;
+}
+.words {
+  margin: 6pt 0 2pt;
+  font-size: 14pt;
+}
+.voided {
+  text-decoration: line-through;
+}
 
-.signatures { padding-top: 54pt; break-before: avoid; }
-.signature { padding-top: 5pt; border-top: 0.75pt solid var(--text); text-align: center; }
+.remark {
+  padding-top: 8pt;
+  text-align: center;
+  break-before: avoid;
+}
+.signatures {
+  padding-top: 54pt;
+  break-before: avoid;
+}
+.signature {
+  padding-top: 5pt;
+  border-top: 0.75pt solid var(--text);
+  text-align: center;
+}

@@ -48,7 +48,7 @@
 <div class="keep-together">
   {{ components.render_event() }}
   {% if is_cancelled %}
-  {{ components.render_notice(texts.cancelled_title, texts.cancelled_detail) }}
+  <p class="remark"><strong>{{ texts.cancelled_title }}.</strong> {{ texts.cancelled_detail }}</p>
   {% endif %}
   {{ components.render_signatures() }}
 </div>
