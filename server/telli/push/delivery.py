@@ -2,10 +2,10 @@
 
 import logging
 import time
-from dataclasses import asdict
+from dataclasses import asdict, dataclass
 from datetime import timedelta
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import ColumnElement, delete, select, update
 
 from telli.context import AppContext
 from telli.notifications.models import Notification, PendingPush
@@ -24,6 +24,17 @@ MAX_RUN_SECONDS = 15
 """Shutdown waits for a running job, so a slow relay must not prolong a run without limit."""
 
 
+@dataclass(frozen=True)
+class PushClaim:
+    notification: Notification
+    attempt_count: int
+
+    def build_filter(self) -> ColumnElement[bool]:
+        """Match the claimed row, unless it has been claimed again or rescheduled since."""
+        is_same_push = PendingPush.notification_id == self.notification.id
+        return is_same_push & (PendingPush.attempt_count == self.attempt_count)
+
+
 def deliver_pending_pushes(context: AppContext) -> None:
     if context.push_gateway is None:
         # Devices schedule these reminders themselves. A relay added later must not repeat them.
@@ -32,20 +43,19 @@ def deliver_pending_pushes(context: AppContext) -> None:
         return
     deadline = time.monotonic() + MAX_RUN_SECONDS
     while time.monotonic() < deadline and (claim := claim_next_push(context)):
-        notification, attempt_count = claim
         try:
-            send_notification(context, context.push_gateway, notification)
+            send_notification(context, context.push_gateway, claim.notification)
         except PushDeliveryError:
-            schedule_retry(context, notification, attempt_count)
+            schedule_retry(context, claim)
         except Exception:
-            logger.exception("push of notification_id=%s failed", notification.id)
-            schedule_retry(context, notification, attempt_count)
+            logger.exception("push of notification_id=%s failed", claim.notification.id)
+            schedule_retry(context, claim)
         else:
-            delete_pending_push(context, notification)
+            delete_pending_push(context, claim)
 
 
-def claim_next_push(context: AppContext) -> tuple[Notification, int] | None:
-    """Hide the oldest due push from other workers. Return its notification and attempt count."""
+def claim_next_push(context: AppContext) -> PushClaim | None:
+    """Hide the oldest due push from other workers for `CLAIM_TIMEOUT`."""
     now = context.clock()
     statement = (
         select(PendingPush)
@@ -60,7 +70,8 @@ def claim_next_push(context: AppContext) -> tuple[Notification, int] | None:
             return None
         push.attempt_count += 1
         push.next_attempt_at = now + CLAIM_TIMEOUT
-        return db_session.get_one(Notification, push.notification_id), push.attempt_count
+        notification = db_session.get_one(Notification, push.notification_id)
+        return PushClaim(notification, push.attempt_count)
 
 
 def send_notification(
@@ -78,20 +89,20 @@ def calculate_retry_delay(attempt_count: int) -> timedelta:
     return FIRST_RETRY_DELAY * factor
 
 
-def schedule_retry(context: AppContext, notification: Notification, attempt_count: int) -> None:
+def schedule_retry(context: AppContext, claim: PushClaim) -> None:
     now = context.clock()
-    if now - notification.created_at >= MAX_PUSH_AGE:
-        logger.error("push of notification_id=%s dropped after %s", notification.id, MAX_PUSH_AGE)
-        delete_pending_push(context, notification)
+    if now - claim.notification.created_at >= MAX_PUSH_AGE:
+        logger.error("push of notification_id=%s exceeded MAX_PUSH_AGE", claim.notification.id)
+        delete_pending_push(context, claim)
         return
     with context.database.write_sessionmaker.begin() as db_session:
         db_session.execute(
             update(PendingPush)
-            .filter_by(notification_id=notification.id)
-            .values(next_attempt_at=now + calculate_retry_delay(attempt_count))
+            .where(claim.build_filter())
+            .values(next_attempt_at=now + calculate_retry_delay(claim.attempt_count))
         )
 
 
-def delete_pending_push(context: AppContext, notification: Notification) -> None:
+def delete_pending_push(context: AppContext, claim: PushClaim) -> None:
     with context.database.write_sessionmaker.begin() as db_session:
-        db_session.execute(delete(PendingPush).filter_by(notification_id=notification.id))
+        db_session.execute(delete(PendingPush).where(claim.build_filter()))

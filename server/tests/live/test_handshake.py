@@ -1,5 +1,7 @@
 import pytest
 
+from telli.members.models import Member
+from tests.support.accounts import MemberApiClient, create_user
 from tests.support.jobs import load_business
 
 PATH = "/ws/revisions"
@@ -27,6 +29,16 @@ def test_binary_first_message_closes_with_4401(anonymous_client):
         websocket.send_bytes(b"\xff")
 
         assert websocket.receive()["code"] == 4401
+
+
+def test_user_without_a_business_closes_with_4403(app, context):
+    user = create_user(context, email="new@example.com", name="Zeynep Kaya")
+    api_client = MemberApiClient(app, Member(user_id=user.id))
+
+    with api_client.websocket_connect(PATH) as websocket:
+        websocket.send_json({"token": api_client.token})
+
+        assert websocket.receive()["code"] == 4403
 
 
 def test_missing_first_message_closes_with_4408(anonymous_client, monkeypatch):

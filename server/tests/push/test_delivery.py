@@ -10,6 +10,7 @@ from telli.push.delivery import (
     MAX_RETRY_DELAY,
     calculate_retry_delay,
     claim_next_push,
+    delete_pending_push,
     deliver_pending_pushes,
 )
 
@@ -71,6 +72,17 @@ def test_push_claimed_by_a_killed_worker_is_sent_after_the_claim_timeout(
     deliver_pending_pushes(context)
 
     assert len(push_gateway.sent_pushes) == expected_count
+
+
+def test_outdated_claim_does_not_delete_the_push(context, clock):
+    outdated_claim = claim_next_push(context)
+    clock.advance_time(CLAIM_TIMEOUT)
+    fail_delivery(context)
+    clock.advance_time(MAX_RETRY_DELAY)
+
+    delete_pending_push(context, outdated_claim)
+
+    assert claim_next_push(context) is not None
 
 
 def test_gateway_is_called_with_no_database_connection_held(context, engine, push_gateway):

@@ -1,0 +1,41 @@
+"""The in-memory database has one connection, so a nested database session would time out."""
+
+from dataclasses import replace
+from datetime import timedelta
+
+import pytest
+from fastapi.testclient import TestClient
+
+from dev.storage import open_memory_storage
+from telli.jobs.runner import run_all_jobs
+from tests.support.jobs import create_expiring_option
+from tests.support.records import create_hall
+
+
+@pytest.fixture
+def context(context):
+    with open_memory_storage() as storage:
+        yield replace(context, database=storage.database, change_notifier=storage.change_notifier)
+
+
+@pytest.mark.parametrize(
+    ("hours", "expected_kinds"), [(23, []), (24, ["option_expiring"]), (720, ["option_expired"])]
+)
+def test_jobs_push_what_is_due(context, clock, owner_client, hall, client, hours, expected_kinds):
+    create_expiring_option(owner_client, hall, client, hours=72)
+    clock.advance_time(timedelta(hours=hours))
+
+    failure_count = run_all_jobs(context)
+
+    assert failure_count == 0
+    assert [push.data["kind"] for push in context.push_gateway.sent_pushes] == expected_kinds
+
+
+def test_write_reaches_an_open_socket(app, owner_client):
+    with TestClient(app) as api_client, api_client.websocket_connect("/ws/revisions") as websocket:
+        websocket.send_json({"token": owner_client.token})
+        revision = websocket.receive_json()["revision"]
+
+        create_hall(owner_client)
+
+        assert websocket.receive_json() == {"revision": revision + 1}
