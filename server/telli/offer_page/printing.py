@@ -35,6 +35,9 @@ class CardLayout:
     item_font_size: float
     column_count: int
 
+    def count_rows(self, package: OfferPackage) -> int:
+        return ceil(len(package.items) / self.column_count)
+
 
 LAYOUTS = (
     CardLayout(title_font_size=9, item_font_size=4.6, column_count=1),
@@ -83,11 +86,12 @@ def estimate_height(package: OfferPackage, layout: CardLayout) -> float:
         + ITEM_SPACING * layout.item_font_size
         for item in package.items
     ]
-    row_count = ceil(len(item_heights) / layout.column_count)
+    row_count = layout.count_rows(package)
+    row_heights = [max(item_heights[row_index::row_count]) for row_index in range(row_count)]
     notes_font_size = layout.item_font_size * NOTES_SCALE
     return (
         estimate_text_height(package.name, layout.title_font_size, TEXT_WIDTH, SERIF_LINE_HEIGHT)
-        + row_count * sum(item_heights) / len(item_heights)
+        + sum(row_heights)
         + estimate_text_height(package.notes, notes_font_size, TEXT_WIDTH, SANS_LINE_HEIGHT)
     )
 

@@ -43,8 +43,12 @@ html {
   font-size: var(--title-font-size);
 }
 
+{# A grid, because WebKit's support for multi-column layout in print is unreliable. #}
 .card-items {
-  column-count: var(--column-count);
+  display: grid;
+  grid-auto-columns: 1fr;
+  grid-auto-flow: column;
+  grid-template-rows: repeat(var(--row-count), auto);
   column-gap: 3cqw;
   font-size: var(--item-font-size);
 }

@@ -8,7 +8,7 @@
 </head>
 <body>
   {% for package, layout in sheets %}
-  <section class="sheet" style="--title-font-size: {{ layout.title_font_size }}cqw; --item-font-size: {{ layout.item_font_size }}cqw; --column-count: {{ layout.column_count }}">
+  <section class="sheet" style="--title-font-size: {{ layout.title_font_size }}cqw; --item-font-size: {{ layout.item_font_size }}cqw; --row-count: {{ layout.count_rows(package) }}">
     <div class="sheet-content">
       {% include "offer_page/templates/card.html" %}
     </div>
