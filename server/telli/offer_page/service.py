@@ -68,6 +68,11 @@ def notify_owner(scope: WriteScope, offer: Offer) -> None:
 def reschedule_notification(scope: WriteScope, notification: Notification) -> None:
     """Push `notification` again when its interval ends, so the last push names the last choice."""
     notification.is_read = False
-    if scope.db_session.get(PendingPush, notification.id) is None:
-        push_at = notification.created_at + NOTIFICATION_INTERVAL
+    push_at = notification.created_at + NOTIFICATION_INTERVAL
+    push = scope.db_session.get(PendingPush, notification.id, with_for_update=True)
+    if push is None:
         scope.db_session.add(PendingPush(notification_id=notification.id, next_attempt_at=push_at))
+    elif push.attempt_count > 0:
+        # A worker may be sending the previous choice. It keeps a row whose attempt_count changed.
+        push.attempt_count = 0
+        push.next_attempt_at = push_at

@@ -97,3 +97,21 @@ def test_concurrent_choices_create_one_notification(
 
     assert {response.status_code for response in responses} == {303}
     assert len(pull_records(owner_client, "notifications")) == 1
+
+
+def test_change_during_a_delivery_is_pushed_when_the_interval_ends(
+    anonymous_client, context, offer, packages, push_gateway, clock, monkeypatch
+):
+    def change_choice(**message):
+        choose_package(anonymous_client, offer, packages[2])
+
+    choose_package(anonymous_client, offer, packages[0])
+    with monkeypatch.context() as patch:
+        patch.setattr(push_gateway, "send", change_choice)
+        deliver_pending_pushes(context)
+    clock.advance_time(NOTIFICATION_INTERVAL)
+
+    deliver_pending_pushes(context)
+
+    [push] = push_gateway.sent_pushes
+    assert "Kokteyl" in push.body
