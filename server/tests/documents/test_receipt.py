@@ -71,10 +71,11 @@ def test_receipt_of_a_voided_payment_says_so(owner_client, deposit):
     assert "This receipt is void Voided on 8 June 2027, 12:00. Reason: Çift kayıt" in text
 
 
-def test_receipt_of_a_voided_payment_has_no_balance(owner_client, deposit):
+@pytest.mark.parametrize("label", ["Balance", "Signature"])
+def test_receipt_of_a_voided_payment_has_no_balance_or_signature(owner_client, deposit, label):
     void_payment(owner_client, deposit)
 
-    assert "Balance" not in fetch_receipt_text(owner_client, deposit)
+    assert label not in fetch_receipt_text(owner_client, deposit)
 
 
 def test_receipt_of_a_cancelled_booking_has_nothing_due(owner_client, booking, deposit):

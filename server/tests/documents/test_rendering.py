@@ -11,6 +11,7 @@ from telli.halls.models import HallSession
 from telli.language import Language
 from telli.payments.models import PaymentKind, PaymentMethod
 from tests.support.documents import fetch_html, fetch_text
+from tests.support.offers import upload_logo
 from tests.support.records import cancel_booking, patch_record
 
 
@@ -31,6 +32,12 @@ def test_document_loads_no_external_resource(owner_client, document_path):
     html = fetch_html(owner_client, document_path)
 
     assert set(re.findall(r'(?:src=|href=|url\()"?([^:"]*)', html)) == {"data"}
+
+
+def test_document_inlines_the_logo(owner_client, document_path):
+    upload_logo(owner_client)
+
+    assert 'src="data:image/png;base64,' in fetch_html(owner_client, document_path)
 
 
 def test_document_prints_markup_in_a_name_as_text(owner_client, client, document_path):

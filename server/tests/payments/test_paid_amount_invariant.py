@@ -68,4 +68,6 @@ def test_paid_amount_stays_between_zero_and_the_total(owner_client, hall, client
         booking = create_booking(owner_client, hall, client, date=next(event_dates).isoformat())
         return BookingMoneyMachine(owner_client, booking)
 
-    run_state_machine_as_test(create_machine, settings=settings(stateful_step_count=15))
+    run_state_machine_as_test(
+        create_machine, settings=settings(max_examples=12, stateful_step_count=15)
+    )

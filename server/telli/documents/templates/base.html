@@ -6,7 +6,8 @@
   <title>{{ self.heading() }} · {{ business.name }}</title>
   <style>
     {% include "assets/fonts.css" %}
-    {% include "documents/templates/document.css" %}
+    {% include "documents/templates/base.css" %}
+    {% block styles %}{% endblock %}
   </style>
 </head>
 <body>

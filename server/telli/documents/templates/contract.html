@@ -1,5 +1,7 @@
 {% extends "documents/templates/base.html" %}
 
+{% block styles %}{% include "documents/templates/contract.css" %}{% endblock %}
+
 {% block heading %}{{ texts.contract.heading }}{% endblock %}
 
 {% block subheading %}{{ texts.contract.issue_date }}: {{ format_date(issue_date) }}{% endblock %}

@@ -1,5 +1,5 @@
 <h2>{{ texts.contract.summary }}</h2>
-<dl class="summary">
+<dl class="summary frame">
   {% if money and money.total_amount is not none %}
     {{ components.render_field(texts.contract.total_amount, format_amount(money.total_amount)) }}
     {{ components.render_field(texts.contract.paid_amount, format_amount(money.paid_amount)) }}

@@ -1,6 +1,8 @@
 {% extends "documents/templates/base.html" %}
 {% set is_refund = payment.kind == "refund" %}
 
+{% block styles %}{% include "documents/templates/receipt.css" %}{% endblock %}
+
 {% block heading %}{{ texts.receipt.refund_heading if is_refund else texts.receipt.payment_heading }}{% endblock %}
 
 {% block subheading %}
@@ -15,7 +17,7 @@
 {{ components.render_notice(texts.receipt.voided_title, detail) }}
 {% endif %}
 
-<dl class="receipt-amount keep-together">
+<dl class="receipt-amount frame keep-together">
   <dt>{{ texts.receipt.refund_amount if is_refund else texts.receipt.payment_amount }}</dt>
   <dd class="digits {% if payment.voided_at %}voided{% endif %}">{{ format_amount(payment.amount) }}</dd>
   <dd class="words">{{ texts.receipt.amount_in_words.format(words=spell_amount(payment.amount)) }}</dd>
@@ -50,6 +52,8 @@
   {% if is_cancelled %}
   <p class="remark"><strong>{{ texts.cancelled_title }}.</strong> {{ texts.cancelled_detail }}</p>
   {% endif %}
+  {% if not payment.voided_at %}
   {{ components.render_signatures() }}
+  {% endif %}
 </div>
 {% endblock %}

@@ -43,9 +43,7 @@ body {
 h1,
 h2,
 .business-name,
-.summary dd,
-.digits,
-.words,
+.frame dd:not(.secondary),
 .notice strong {
   font-family: var(--heading-font);
   font-variant-numeric: lining-nums;
@@ -86,19 +84,23 @@ strong,
 .field dd {
   font-weight: 600;
 }
+
 .name {
   font-size: 10.5pt;
   font-weight: 600;
 }
+
 .secondary,
 .field .secondary {
   color: var(--secondary-text);
   font-size: 8.5pt;
   font-weight: 400;
 }
+
 .multiline {
   white-space: pre-line;
 }
+
 .keep-together {
   break-inside: avoid;
 }
@@ -106,12 +108,14 @@ strong,
 .letterhead {
   text-align: center;
 }
+
 .logo {
   display: block;
   max-width: 150pt;
   max-height: 48pt;
   margin: 0 auto 6pt;
 }
+
 .business-name {
   color: var(--gold-text);
   font-size: 18pt;
@@ -128,12 +132,18 @@ strong,
   stroke-width: 0.6;
 }
 
+.frame {
+  border: 3pt double var(--gold);
+  text-align: center;
+}
+
 .notice {
   margin-top: 14pt;
   padding: 8pt 14pt;
   border: 1pt solid var(--text);
   text-align: center;
 }
+
 .notice strong {
   font-size: 15pt;
 }
@@ -142,94 +152,20 @@ strong,
   display: flex;
   gap: 32pt;
 }
+
 .columns > * {
   flex: 1;
 }
+
 .fields {
   display: flex;
   justify-content: space-between;
   gap: 16pt;
 }
+
 .fields .field {
   flex: none;
   max-width: 30%;
-}
-
-.menu {
-  columns: 2;
-  column-gap: 32pt;
-  margin: 4pt 0;
-}
-.menu li {
-  margin-left: 12pt;
-  padding: 1pt 0;
-  break-inside: avoid;
-}
-.menu li::marker {
-  color: var(--gold);
-}
-
-table {
-  width: 100%;
-  border-collapse: collapse;
-  font-variant-numeric: tabular-nums;
-}
-tr {
-  break-inside: avoid;
-}
-th {
-  text-align: left;
-}
-td {
-  padding: 4pt 0;
-  border-top: 0.5pt solid var(--border);
-}
-.amount {
-  font-weight: 600;
-  text-align: right;
-}
-
-.summary {
-  display: flex;
-  padding: 9pt 0;
-  border: 2.5pt double var(--gold);
-  text-align: center;
-}
-.summary .field {
-  flex: auto;
-  padding: 0 6pt;
-}
-.summary .field + .field {
-  border-left: 0.5pt solid var(--border);
-}
-.summary dd {
-  font-size: 16pt;
-  white-space: nowrap;
-}
-
-.term {
-  padding-bottom: 5pt;
-  font-size: 9pt;
-  white-space: pre-wrap;
-  orphans: 3;
-  widows: 3;
-}
-
-.receipt-amount {
-  margin: 16pt 0;
-  padding: 16pt 28pt;
-  border: 2.5pt double var(--gold);
-  text-align: center;
-}
-.digits {
-  font-size: 42pt;
-}
-.words {
-  margin: 6pt 0 2pt;
-  font-size: 14pt;
-}
-.voided {
-  text-decoration: line-through;
 }
 
 .remark {
@@ -237,10 +173,12 @@ td {
   text-align: center;
   break-before: avoid;
 }
+
 .signatures {
   padding-top: 54pt;
   break-before: avoid;
 }
+
 .signature {
   padding-top: 5pt;
   border-top: 0.75pt solid var(--text);
