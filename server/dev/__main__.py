@@ -8,6 +8,7 @@ from typing import Annotated
 
 import typer
 import uvicorn
+from sqlalchemy import make_url
 
 from dev.app import create_dev_app
 from dev.context import create_dev_context
@@ -62,6 +63,7 @@ def run_server(
         context = create_dev_context(storage, public_base_url=public_base_url)
         seed_demo_business_once(context)
         typer.echo(f"Telli development server: {public_base_url}")
+        typer.echo(f"Database: {make_url(storage.database_url)}")
         typer.echo(f"Test logins: {OWNER_EMAIL} and {STAFF_EMAIL}, password {DEMO_PASSWORD}")
         uvicorn.run(
             create_dev_app(context),

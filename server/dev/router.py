@@ -7,6 +7,7 @@ from typing import Annotated
 from uuid import UUID, uuid4
 
 from fastapi import APIRouter, Depends, HTTPException, Query, Request
+from sqlalchemy import select
 
 from dev.context import DevContext
 from dev.schemas import (
@@ -19,7 +20,9 @@ from dev.schemas import (
     SeedRequest,
     TrialUpdate,
 )
-from dev.seed.businesses import DEMO_PASSWORD, issue_token, seed_isolated_business
+from dev.seed.businesses import DEMO_PASSWORD, seed_isolated_business
+from telli.auth.auth_sessions import start_auth_session
+from telli.auth.models import User
 from telli.context import get_context
 from telli.errors import NotFoundError
 from telli.jobs.runner import run_all_jobs
@@ -49,8 +52,19 @@ def build_mail_record(mail: Mail) -> MailRecord:
     return MailRecord(**asdict(mail), code=code_match[0] if code_match else None)
 
 
+def issue_token(context: DevContext, member_id: UUID) -> str:
+    """Sign the member in on a new device."""
+    with context.database.write_sessionmaker.begin() as db_session:
+        user = db_session.scalar(select(User).join(Member).where(Member.id == member_id))
+        if user is None:
+            raise NotFoundError(Member.__name__, member_id)
+        return start_auth_session(
+            context, db_session, user=user, device_name=None, is_code_verified=False
+        )
+
+
 def create_login(context: DevContext, member: Member) -> Login:
-    token = issue_token(context, member)
+    token = issue_token(context, member.id)
     return Login(email=member.email, password=DEMO_PASSWORD, token=token, member_id=member.id)
 
 
@@ -104,8 +118,4 @@ def reset_sync(context: Context, business_id: UUID) -> None:
 
 @router.post("/members/{member_id}/tokens", status_code=201)
 def create_device_token(context: Context, member_id: UUID) -> DeviceToken:
-    with context.database.read_sessionmaker.begin() as db_session:
-        member = db_session.get(Member, member_id)
-    if member is None or member.user_id is None:
-        raise NotFoundError(Member.__name__, member_id)
-    return DeviceToken(token=issue_token(context, member))
+    return DeviceToken(token=issue_token(context, member_id))

@@ -5,15 +5,14 @@ from dataclasses import dataclass
 from enum import StrEnum
 from functools import cache
 
-from passlib.hash import bcrypt_sha256
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from dev.seed.builder import DatasetBuilder
 from dev.seed.demo.dataset import add_demo_dataset
 from dev.seed.long_names import add_long_names_dataset, repeat_text
-from telli.auth.models import AuthSession, User
-from telli.auth.tokens import encode_token
+from telli.auth.hashing import hash_password
+from telli.auth.models import User
 from telli.businesses.service import create_business
 from telli.context import AppContext
 from telli.members.models import Member, Role
@@ -50,7 +49,7 @@ DATASET_FUNCTIONS = {
 
 @cache
 def hash_demo_password() -> str:
-    return bcrypt_sha256.hash(DEMO_PASSWORD)
+    return hash_password(DEMO_PASSWORD)
 
 
 def create_user(context: AppContext, db_session: Session, *, email: str, name: str) -> User:
@@ -89,12 +88,3 @@ def seed_demo_business_once(context: AppContext) -> None:
         is_seeded = db_session.scalar(statement) is not None
     if not is_seeded:
         seed_business(context, Dataset.DEMO, email_prefix="")
-
-
-def issue_token(context: AppContext, member: Member) -> str:
-    """Sign `member` in on a new device."""
-    now = context.clock()
-    auth_session = AuthSession(user_id=member.user_id, created_at=now, last_used_at=now)
-    with context.database.write_sessionmaker.begin() as db_session:
-        db_session.add(auth_session)
-    return encode_token(context.settings, auth_session_id=auth_session.id, member=member)

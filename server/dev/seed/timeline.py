@@ -75,17 +75,19 @@ class BookingTimeline:
         self.add_history(HistoryAction.PAYMENT_VOIDED, payment.created_at, new_values=values)
 
     def cancel_booking(self, *, reason: str, days_ago: int) -> None:
-        self.booking.cancellation_cause = CancellationCause.MANUAL
-        self.booking.cancellation_reason = reason
-        cancelled_at = self.builder.get_past_instant(days_ago)
-        self.change_status(BookingStatus.CANCELLED, HistoryAction.CANCELLED, cancelled_at)
+        self.update_booking(
+            HistoryAction.CANCELLED,
+            self.builder.get_past_instant(days_ago),
+            status=BookingStatus.CANCELLED,
+            cancellation_cause=CancellationCause.MANUAL,
+            cancellation_reason=reason,
+        )
 
-    def change_status(
-        self, status: BookingStatus, action: HistoryAction, changed_at: datetime
-    ) -> None:
-        old_values = {"status": self.booking.status}
-        self.booking.status = status
-        self.add_history(action, changed_at, old_values=old_values, new_values={"status": status})
+    def update_booking(self, action: HistoryAction, changed_at: datetime, **values: object) -> None:
+        old_values = {name: getattr(self.booking, name) for name in values}
+        for name, value in values.items():
+            setattr(self.booking, name, value)
+        self.add_history(action, changed_at, old_values=old_values, new_values=values)
 
     def add_history(
         self,
@@ -127,16 +129,15 @@ def add_booking(
         "date": slot.date,
         "session": slot.session,
         "status": BookingStatus.OPTION if option_expires_at else BookingStatus.BOOKED,
+        "option_expires_at": option_expires_at,
+        "client_id": client.id,
+        "event_type": event_type,
+        "package_id": package.id if package else None,
+        "guest_count": guest_count,
+        "notes": notes,
     }
     booking = Booking(
-        **values,
-        client_id=client.id,
-        event_type=event_type,
-        package_id=package.id if package else None,
-        guest_count=guest_count,
-        option_expires_at=option_expires_at,
-        notes=notes,
-        created_at=builder.get_past_instant(days_ago),
+        **values, cancellation_reason="", created_at=builder.get_past_instant(days_ago)
     )
     client.created_at = client.created_at or booking.created_at
     timeline = BookingTimeline(builder, builder.add_row(booking), author or builder.owner)

@@ -73,9 +73,16 @@ def add_expired_option(builder: DatasetBuilder, venue: Venue) -> None:
         option_expires_at=expired_at,
         author=builder.staff,
     )
-    booking = timeline.booking
-    booking.cancellation_cause = CancellationCause.EXPIRED
-    timeline.change_status(BookingStatus.CANCELLED, HistoryAction.EXPIRED, expired_at)
+    timeline.update_booking(
+        HistoryAction.EXPIRED,
+        expired_at,
+        status=BookingStatus.CANCELLED,
+        cancellation_cause=CancellationCause.EXPIRED,
+    )
     add_option_notifications(
-        builder, booking, NotificationKind.OPTION_EXPIRED, created_at=expired_at, is_read=True
+        builder,
+        timeline.booking,
+        NotificationKind.OPTION_EXPIRED,
+        created_at=expired_at,
+        is_read=True,
     )

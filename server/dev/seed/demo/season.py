@@ -121,7 +121,9 @@ def add_ordinary_booking(
     add_payments_to_date(timeline, total_lira, booked_days_ago=days_ago, random=random)
     if days_since_event > 0:
         completed_at = builder.get_past_instant(days_since_event - 1)
-        timeline.change_status(BookingStatus.COMPLETED, HistoryAction.COMPLETED, completed_at)
+        timeline.update_booking(
+            HistoryAction.COMPLETED, completed_at, status=BookingStatus.COMPLETED
+        )
 
 
 def add_payments_to_date(
