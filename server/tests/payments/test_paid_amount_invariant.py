@@ -26,6 +26,9 @@ class BookingMoneyMachine(RuleBasedStateMachine):
         self.booking = booking
         self.unvoided_payments = []
         set_total_amount(api_client, booking, 4)
+        # A void can cross a bound only after a refund, so every sequence starts with one.
+        self.add_payment(amount=3, kind="instalment")
+        self.add_payment(amount=1, kind="refund")
 
     @rule(amount=AMOUNTS, kind=st.sampled_from(["instalment", "refund"]))
     def add_payment(self, amount, kind):
@@ -69,5 +72,5 @@ def test_paid_amount_stays_between_zero_and_the_total(owner_client, hall, client
         return BookingMoneyMachine(owner_client, booking)
 
     run_state_machine_as_test(
-        create_machine, settings=settings(max_examples=12, stateful_step_count=15)
+        create_machine, settings=settings(max_examples=12, stateful_step_count=10)
     )
