@@ -25,13 +25,22 @@ function restrictImports(files, forbiddenPatterns) {
 module.exports = defineConfig([
   globalIgnores(["**/dist", "**/.expo", "server", "src/lib/api/schema.d.ts"]),
   expoConfig,
+  { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   {
     files: ["**/*.{ts,tsx}"],
     extends: [tseslint.configs.strictTypeChecked],
     languageOptions: { parserOptions: { project: "./tsconfig.json" } },
+    settings: { "import/internal-regex": "^@(test)?/" },
     rules: {
       "no-nested-ternary": "error",
-      "import/order": ["error", { alphabetize: { order: "asc" }, "newlines-between": "always" }],
+      "import/order": [
+        "error",
+        {
+          alphabetize: { order: "asc" },
+          "newlines-between": "always",
+          groups: ["builtin", "external", "internal", "parent", ["sibling", "index"]],
+        },
+      ],
       // TypeScript checks these, and they parse every imported package.
       "import/default": "off",
       "import/namespace": "off",
@@ -45,7 +54,13 @@ module.exports = defineConfig([
       "@typescript-eslint/restrict-template-expressions": ["error", { allowNumber: true }],
     },
   },
-  { files: TEST_FILES.map((pattern) => [pattern, "**/*.{ts,tsx}"]), rules: { "@typescript-eslint/explicit-function-return-type": "off", "@typescript-eslint/no-unsafe-assignment": "off" } },
+  {
+    files: TEST_FILES.map((pattern) => [pattern, "**/*.{ts,tsx}"]),
+    rules: {
+      "@typescript-eslint/explicit-function-return-type": "off",
+      "@typescript-eslint/no-unsafe-assignment": "off",
+    },
+  },
   restrictImports(["index.ts", "src/**/*.{ts,tsx}"], []),
   restrictImports(["src/{components,contexts}/**/*.{ts,tsx}"], ["^@/app/"]),
   restrictImports(["src/services/**/*.{ts,tsx}"], ["^@/(app|components|contexts)/"]),

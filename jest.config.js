@@ -2,6 +2,13 @@ const moduleNameMapper = {
   "^@/(.*)$": "<rootDir>/src/$1",
   "^@test/(.*)$": "<rootDir>/test/$1",
 };
+const UNTRANSPILED_PACKAGES = [
+  "@?react-native",
+  "@?expo",
+  "@react-navigation",
+  "standard-navigation",
+  "lucide-react-native",
+];
 const roots = ["<rootDir>/src", "<rootDir>/test"];
 
 /** Screens, components and device services run against each platform's native component tree. */
@@ -15,6 +22,11 @@ function createPlatformProject(platform) {
     testMatch: ["**/*.test.tsx", "<rootDir>/src/services/**/*.test.ts"],
     // lucide-react-native ships its icons as .mjs files.
     transform: { "\\.mjs$": ["babel-jest", { caller }] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`,
+      "/node_modules/@react-native/babel-preset/",
+      "/node_modules/react-native-(reanimated|worklets)/plugin/",
+    ],
     setupFilesAfterEnv: ["<rootDir>/test/setupNativeModules.ts"],
   };
 }
