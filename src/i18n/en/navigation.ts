@@ -1,0 +1,15 @@
+export const navigation = {
+  Calendar: "Calendar",
+  FindDate: "Find a date",
+  Bookings: "Bookings",
+  Waitlist: "Waitlist",
+  Clients: "Clients",
+  Packages: "Packages",
+  Offers: "Offers",
+  Payments: "Payments",
+  Team: "Team",
+  Settings: "Settings",
+  closeMenu: "Hide menu",
+  hallCount_one: "{{count}} hall",
+  hallCount_other: "{{count}} halls",
+};

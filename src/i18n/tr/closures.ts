@@ -1,0 +1,3 @@
+import type { closures as english } from "../en/closures";
+
+export const closures: typeof english = {};

@@ -1,0 +1,3 @@
+import type { trial as english } from "../en/trial";
+
+export const trial: typeof english = {};

@@ -1,0 +1,3 @@
+import type { waitlist as english } from "../en/waitlist";
+
+export const waitlist: typeof english = {};

@@ -1,0 +1,94 @@
+/** The queue's state transitions, as pure functions. */
+
+import type { RequestFailure } from "@/lib/api/errors";
+
+import type { Change, DeliveryState, PendingChange } from "./changes";
+import { listDependents } from "./dependents";
+import type { Tables } from "./tables";
+
+export type Queue = readonly PendingChange[];
+
+const FLAG_ATTEMPT_COUNT = 5;
+const INITIAL_DELIVERY_STATE: DeliveryState = { status: "pending", attempts: 0, lastError: null };
+
+export function createPendingChange(change: Change, id: string, now: number): PendingChange {
+  return { ...change, ...INITIAL_DELIVERY_STATE, id, createdAt: new Date(now).toISOString() };
+}
+
+export function isFlagged(change: PendingChange): boolean {
+  return change.status === "pending" && change.attempts >= FLAG_ATTEMPT_COUNT;
+}
+
+export function isTransientFailure({ status }: RequestFailure): boolean {
+  return status === null || status === 408 || status === 429 || status >= 500;
+}
+
+/**
+ * Selects the next change of a pass in which the changes in `failedIds` have already failed.
+ * A failed change holds back everything after it until it is flagged, and then only its dependents.
+ */
+export function selectNextChange(
+  queue: Queue,
+  failedIds: ReadonlySet<string>,
+): PendingChange | null {
+  const blockedChanges = new Set(
+    listDependents(queue, (change) => change.status === "rejected" || failedIds.has(change.id)),
+  );
+  for (const change of queue) {
+    if (change.status !== "pending" || blockedChanges.has(change)) continue;
+    if (!failedIds.has(change.id)) return change;
+    if (!isFlagged(change)) return null;
+  }
+  return null;
+}
+
+function updateDeliveryState(queue: Queue, changeId: string, state: Partial<DeliveryState>): Queue {
+  return queue.map((change) => (change.id === changeId ? { ...change, ...state } : change));
+}
+
+export function acknowledgeChange(queue: Queue, changeId: string): Queue {
+  return updateDeliveryState(queue, changeId, { status: "acknowledged", lastError: null });
+}
+
+export function recordFailure(queue: Queue, change: PendingChange, failure: RequestFailure): Queue {
+  return updateDeliveryState(queue, change.id, {
+    status: isTransientFailure(failure) ? "pending" : "rejected",
+    attempts: change.attempts + 1,
+    lastError: failure,
+  });
+}
+
+function isRejected(queue: Queue, changeId: string): boolean {
+  return queue.some((change) => change.id === changeId && change.status === "rejected");
+}
+
+export function retryChange(queue: Queue, changeId: string): Queue {
+  if (!isRejected(queue, changeId)) return queue;
+  return updateDeliveryState(queue, changeId, INITIAL_DELIVERY_STATE);
+}
+
+/** Removes a rejected change and its dependents. Any other change may already be on the server. */
+export function discardChange(queue: Queue, changeId: string): Queue {
+  if (!isRejected(queue, changeId)) return queue;
+  const dependents = listDependents(queue, (change) => change.id === changeId);
+  return queue.filter((change) => change.id !== changeId && !dependents.includes(change));
+}
+
+/**
+ * Replaces a rejected change with `corrections`. They go to the end of the queue, because they may
+ * refer to records created since, and the rejected change's dependents follow them.
+ */
+export function correctChange(queue: Queue, changeId: string, corrections: Queue): Queue {
+  if (!isRejected(queue, changeId)) return [...queue, ...corrections];
+  const dependents = listDependents(queue, (change) => change.id === changeId);
+  return [...discardChange(queue, changeId), ...corrections, ...dependents];
+}
+
+/** Removes the changes whose result is in `serverTables`, after a pull. */
+export function removeSyncedChanges(queue: Queue, serverTables: Tables): Queue {
+  const remainingChanges = queue.filter((change) => {
+    const isCreated = change.op === "create" && serverTables[change.entity].has(change.recordId);
+    return change.status !== "acknowledged" && !isCreated;
+  });
+  return remainingChanges.length === queue.length ? queue : remainingChanges;
+}

@@ -1,0 +1,40 @@
+import type { KeyValueStorage } from "@/services/types";
+
+import type { Queue } from "./queue";
+
+/** A new format needs a migration in `readQueue`: a queue is never discarded. */
+const QUEUE_FORMAT_VERSION = 1;
+
+interface StoredQueue {
+  version: number;
+  changes: Queue;
+}
+
+function getQueueKey(memberId: string): string {
+  return `${memberId}/queue`;
+}
+
+function isCurrentFormat(value: unknown): value is StoredQueue {
+  const hasVersion = typeof value === "object" && value !== null && "version" in value;
+  return hasVersion && value.version === QUEUE_FORMAT_VERSION;
+}
+
+export async function readQueue(storage: KeyValueStorage, memberId: string): Promise<Queue> {
+  const json = await storage.getItem(getQueueKey(memberId));
+  if (json === null) return [];
+  const storedQueue: unknown = JSON.parse(json);
+  if (!isCurrentFormat(storedQueue)) {
+    throw new Error(`the stored queue does not have version=${QUEUE_FORMAT_VERSION}`);
+  }
+  return storedQueue.changes;
+}
+
+export function writeQueue(
+  storage: KeyValueStorage,
+  memberId: string,
+  queue: Queue,
+): Promise<void> {
+  if (queue.length === 0) return storage.removeItem(getQueueKey(memberId));
+  const storedQueue: StoredQueue = { version: QUEUE_FORMAT_VERSION, changes: queue };
+  return storage.setItem(getQueueKey(memberId), JSON.stringify(storedQueue));
+}
