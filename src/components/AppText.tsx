@@ -1,0 +1,29 @@
+import type { ReactNode } from "react";
+import { Text, type TextProps } from "react-native";
+
+import type { ColorName } from "@/constants/theme";
+import { MAX_FONT_SCALE, textStyles, type TextVariant } from "@/constants/typography";
+import { useColors } from "@/contexts/theme";
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: "center" | "right";
+}
+
+export function AppText({
+  variant = "body",
+  color = "text",
+  align,
+  style,
+  ...textProps
+}: AppTextProps): ReactNode {
+  const colors = useColors();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[textStyles[variant], { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}
