@@ -1,0 +1,25 @@
+import Landmark from "lucide-react-native/icons/landmark";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Badge } from "@/components/Badge";
+import { ListCard } from "@/components/ListCard";
+import { ListRow } from "@/components/ListRow";
+import type { Hall } from "@/lib/api/types";
+import { joinDetails } from "@/lib/text";
+
+export function HallCard({ hall, onPress }: { hall: Hall; onPress?: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const sessionNames = hall.sessions.map((session) => t(`common.session.${session}`));
+  return (
+    <ListCard>
+      <ListRow
+        icon={Landmark}
+        title={hall.name}
+        subtitle={joinDetails([t("common.guestCount", { count: hall.capacity }), ...sessionNames])}
+        trailing={hall.archived && <Badge tone="neutral" label={t("halls.archived")} />}
+        onPress={onPress}
+      />
+    </ListCard>
+  );
+}

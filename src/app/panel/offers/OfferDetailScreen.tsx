@@ -1,0 +1,5 @@
+import type { ReactNode } from "react";
+
+export function OfferDetailScreen(): ReactNode {
+  return null;
+}
