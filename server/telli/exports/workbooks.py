@@ -1,5 +1,6 @@
 """Writes sheets of plain values as an xlsx file with typed, formatted cells."""
 
+import re
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date
@@ -9,7 +10,6 @@ from io import BytesIO
 
 from openpyxl import Workbook
 from openpyxl.cell import Cell, WriteOnlyCell
-from openpyxl.cell.cell import ILLEGAL_CHARACTERS_RE
 from openpyxl.styles import Font, PatternFill
 from openpyxl.utils import get_column_letter
 from openpyxl.worksheet.datavalidation import DataValidation
@@ -21,6 +21,7 @@ from telli.limits import KURUS_PER_LIRA, MAX_IMPORT_ROW_COUNT
 
 HEADER_FONT = Font(name="Calibri", size=11, bold=True, color="FFFFFFFF")
 HEADER_FILL = PatternFill("solid", fgColor="FF4E3975")
+XML_FORBIDDEN_PATTERN = re.compile("[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
 
 CellValue = Term | str | int | Decimal | date | None
 
@@ -91,17 +92,24 @@ def write_header(worksheet: Worksheet, columns: Sequence[Column], language: Lang
 
 def build_cell(
     worksheet: Worksheet, value: CellValue, cell_format: CellFormat, language: Language
-) -> Cell | None:
-    if isinstance(value, Term):
-        value = value.get_label(language)
+) -> Cell | str | None:
     if value is None or value == "":
         return None
+    if isinstance(value, Term):
+        return value.get_label(language)
+    if isinstance(value, str):
+        return build_text_cell(worksheet, XML_FORBIDDEN_PATTERN.sub(" ", value))
     cell = WriteOnlyCell(worksheet)
     cell.number_format = cell_format.value
-    if isinstance(value, str):
-        cell.value = ILLEGAL_CHARACTERS_RE.sub(" ", value)
-        # openpyxl takes text that starts with "=" for a formula, and "#N/A" for an error.
-        cell.data_type = "s"
-    else:
-        cell.value = value
+    cell.value = value
+    return cell
+
+
+def build_text_cell(worksheet: Worksheet, text: str) -> Cell | str:
+    """openpyxl takes text that starts with "=" for a formula, and "#N/A" for an error."""
+    if not text.startswith(("=", "#")):
+        return text
+    cell = WriteOnlyCell(worksheet, text)
+    cell.data_type = "s"
+    cell.number_format = CellFormat.TEXT.value
     return cell

@@ -8,7 +8,9 @@ from datetime import datetime, time
 from telli.imports.schemas import ImportErrorCode
 
 COMBINING_MARK_PATTERN = re.compile("[\u0300-\u036f]")
-WORD_PATTERN = re.compile(r"[^\W\d_]+|\d+")
+INVISIBLE_PATTERN = re.compile("[\x00-\x08\x0e-\x1f\u200b\u200e\u200f\u202a-\u202e\ufeff]")
+# A unit counts as a word, so that "Kapora €" does not pass for "Kapora".
+WORD_PATTERN = re.compile(r"[^\W\d_]+|\d+|[%€£$]")
 
 
 @dataclass(frozen=True)
@@ -38,7 +40,7 @@ class CellError(Exception):
 
 def clean_text(text: str) -> str:
     """Trim `text` and remove the invisible characters that come along with pasted text."""
-    visible_text = re.sub("[\u200b\u200e\u200f\u202a-\u202e\ufeff]", "", text)
+    visible_text = INVISIBLE_PATTERN.sub("", text)
     return unicodedata.normalize("NFC", visible_text).replace("\r\n", "\n").strip()
 
 
@@ -63,5 +65,5 @@ def split_words(cell: Cell) -> list[str]:
 
 
 def build_lookup_key(cell: Cell) -> str:
-    """Reduce a header or a choice to its letters and digits: "Kişi Sayısı:" is "kisisayisi"."""
+    """Reduce a header or a choice to its words: "Kişi Sayısı:" is "kisisayisi"."""
     return "".join(split_words(cell))

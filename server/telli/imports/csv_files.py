@@ -2,6 +2,7 @@ import csv
 import re
 from collections.abc import Iterator
 from io import StringIO
+from math import inf
 
 import charset_normalizer
 from openpyxl.cell.cell import ERROR_CODES
@@ -28,7 +29,8 @@ def read_csv_table(content: bytes) -> Table:
 
 
 def decode_text(content: bytes) -> str:
-    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS).best()
+    # With a threshold, text that is dense in punctuation, as CSV is, matches no encoding.
+    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=inf).best()
     if match is None or "\x00" in str(match):
         raise DomainError(ErrorCode.INVALID_SPREADSHEET, "the file is neither xlsx nor CSV")
     return str(match)

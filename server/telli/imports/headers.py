@@ -8,11 +8,18 @@ from itertools import chain, islice
 
 from telli.imports.cells import SheetRow, build_lookup_key
 from telli.imports.schemas import ImportColumn
-from telli.imports.vocabulary import COLUMN_TERMS, SURNAME_TERM, index_terms, list_lookup_keys
+from telli.imports.vocabulary import (
+    COLUMN_TERMS,
+    FALLBACK_DATE_TERM,
+    SURNAME_TERM,
+    index_terms,
+    list_lookup_keys,
+)
 
 MAX_TITLE_ROW_COUNT = 50
 REQUIRED_COLUMNS = (ImportColumn.DATE, ImportColumn.CLIENT)
 COLUMNS_BY_KEY = index_terms(COLUMN_TERMS)
+FALLBACK_DATE_KEYS = list_lookup_keys(FALLBACK_DATE_TERM)
 SURNAME_KEYS = list_lookup_keys(SURNAME_TERM)
 # Other suffixes change the meaning, as in "Tutar (EUR)" or "Fiyat (kişi başı)".
 NEUTRAL_SUFFIX_PATTERN = re.compile("(tl|try|ggaayyyy|ddmmyyyy)$")
@@ -40,10 +47,13 @@ class Header:
 
 def parse_header(row: SheetRow) -> Header:
     header = Header(row)
-    for index, cell in enumerate(row.cells):
-        key = NEUTRAL_SUFFIX_PATTERN.sub("", build_lookup_key(cell))
+    keys = [NEUTRAL_SUFFIX_PATTERN.sub("", build_lookup_key(cell)) for cell in row.cells]
+    has_date_column = ImportColumn.DATE in map(COLUMNS_BY_KEY.get, keys)
+    for index, key in enumerate(keys):
         if key in COLUMNS_BY_KEY:
             header.column_indexes.setdefault(COLUMNS_BY_KEY[key], []).append(index)
+        elif key in FALLBACK_DATE_KEYS and not has_date_column:
+            header.column_indexes.setdefault(ImportColumn.DATE, []).append(index)
         elif key in SURNAME_KEYS:
             header.surname_index = index
     return header

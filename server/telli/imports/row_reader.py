@@ -10,7 +10,7 @@ from telli.imports.vocabulary import ValueT
 
 MAX_ERROR_TEXT_LENGTH = 120
 # Excel's accounting format shows zero as "₺ -".
-NO_VALUE_PATTERN = re.compile(r"[-–—?₺\s]+|yok|n/a|null", re.IGNORECASE)
+NO_VALUE_PATTERN = re.compile(r"[-–—₺\s]+|yok|n/a|null", re.IGNORECASE)
 
 
 @dataclass
@@ -25,6 +25,8 @@ class RowReader:
     def read_value(self, column: ImportColumn, parse: Callable[[Cell], ValueT]) -> ValueT | None:
         """Return None for an empty or an invalid cell."""
         cells = [cell for cell in self.row.get_cells(column) if has_value(cell)]
+        if not cells:
+            return None
         values = self.parse_cells(column, cells, parse)
         # A zero does not contradict the amount in a second column.
         distinct_values = set(filter(None, values)) or set(values)

@@ -28,8 +28,7 @@ COLUMN_TERMS = {
     ImportColumn.DATE: Term(
         "Tarih",
         "Date",
-        "organizasyon tarihi, etkinlik tarihi, düğün tarihi, rezervasyon tarihi, "
-        "event date, wedding date, booking date",
+        "organizasyon tarihi, etkinlik tarihi, düğün tarihi, event date, wedding date",
     ),
     ImportColumn.HALL: Term("Salon", "Hall", "salon adı, mekan, hall name, venue"),
     ImportColumn.SESSION: Term("Seans", "Session", "gündüz/akşam, vakit"),
@@ -82,6 +81,8 @@ COLUMN_TERMS = {
     ),
     ImportColumn.NOTES: Term("Not", "Notes", "notlar, açıklama, note, comment, comments"),
 }
+# Beside another date column, this is the day on which the booking was made.
+FALLBACK_DATE_TERM = Term("Rezervasyon Tarihi", "Booking date", "reservation date")
 SURNAME_TERM = Term("Soyad", "Surname", "soyadı, soyisim, müşteri soyadı, last name")
 
 SESSION_TERMS = {

@@ -6,7 +6,6 @@ from zipfile import ZipFile
 from openpyxl import Workbook, load_workbook
 
 from telli.errors import DomainError, ErrorCode, FieldError, FieldErrorCode, InvalidFieldError
-from telli.imports.cells import SheetRow
 from telli.imports.headers import find_header
 from telli.imports.tables import Table, build_table
 from telli.imports.xlsx_rows import StoredRow, convert_rows, iterate_stored_rows
@@ -39,14 +38,15 @@ def read_bookings_sheet(content: bytes, requested_name: str | None) -> Table:
     """Read `requested_name`, or else the visible sheet with the most booking columns."""
     with open_workbook(content, is_data_only=False) as workbook:
         headers = {
-            name: find_header(iterate_rows(content, workbook, name))
+            name: find_header(convert_rows(iterate_stored_rows(workbook, name)))
             for name in list_visible_sheet_names(workbook)
         }
         sheet_name = requested_name or max(headers, key=lambda name: headers[name].rank)
         if sheet_name not in headers:
             message = "sheetName names no visible sheet of the workbook"
             raise InvalidFieldError("sheetName", FieldErrorCode.INVALID, message)
-        table = build_table(iterate_rows(content, workbook, sheet_name))
+        stored_rows = iterate_stored_rows(workbook, sheet_name)
+        table = build_table(convert_rows(stored_rows, iterate_result_rows(content, sheet_name)))
     table.sheet_name = sheet_name
     table.other_sheet_names = [
         name for name in headers if name != sheet_name and not headers[name].missing_columns
@@ -64,11 +64,6 @@ def list_visible_sheet_names(workbook: Workbook) -> list[str]:
     """The sheet that was open when the file was saved comes first, so it wins a tie."""
     sheets = sorted(workbook.worksheets, key=lambda sheet: sheet is not workbook.active)
     return [sheet.title for sheet in sheets if sheet.sheet_state == "visible"]
-
-
-def iterate_rows(content: bytes, workbook: Workbook, sheet_name: str) -> Iterator[SheetRow]:
-    stored_rows = iterate_stored_rows(workbook, sheet_name)
-    return convert_rows(stored_rows, iterate_result_rows(content, sheet_name))
 
 
 def iterate_result_rows(content: bytes, sheet_name: str) -> Iterator[StoredRow]:

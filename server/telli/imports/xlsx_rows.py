@@ -32,13 +32,13 @@ def iterate_stored_rows(workbook: Workbook, sheet_name: str) -> Iterator[StoredR
 
 
 def convert_rows(
-    stored_rows: Iterator[StoredRow], result_rows: Iterator[StoredRow]
+    stored_rows: Iterator[StoredRow], result_rows: Iterator[StoredRow] | None = None
 ) -> Iterator[SheetRow]:
     """Yield the non-empty rows. `result_rows` is the same sheet with its formulas' results."""
     empty_row_count = 0
     for row_number, stored_cells in stored_rows:
         results = stored_cells
-        if any(cell.data_type == "f" for cell in stored_cells):
+        if result_rows is not None and any(cell.data_type == "f" for cell in stored_cells):
             results = next(cells for number, cells in result_rows if number == row_number)
         cells = list(map(convert_cell, stored_cells, results))
         if any(cell != "" for cell in cells):
