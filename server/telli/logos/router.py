@@ -1,16 +1,16 @@
 from uuid import UUID
 
 import aiofiles.os
-from fastapi import APIRouter, UploadFile
+from fastapi import APIRouter
 from fastapi.responses import FileResponse
 
 from telli.auth.access import Owner
 from telli.businesses.schemas import BusinessRecord
 from telli.context import Context
 from telli.errors import NotFoundError
-from telli.limits import MAX_UPLOAD_BYTES
 from telli.logos import service
 from telli.logos.storage import LOGO_MEDIA_TYPE, get_logo_path
+from telli.uploaded_files import MAX_UPLOAD_BODY_BYTES, UploadedFile
 
 LOGO_HEADERS = {
     "Cache-Control": "public, max-age=31536000, immutable",
@@ -20,8 +20,8 @@ LOGO_HEADERS = {
 router = APIRouter(tags=["logos"])
 
 
-@router.put("/business/logo", max_body_size=MAX_UPLOAD_BYTES)
-async def replace_logo(caller: Owner, file: UploadFile) -> BusinessRecord:
+@router.put("/business/logo", max_body_size=MAX_UPLOAD_BODY_BYTES)
+async def replace_logo(caller: Owner, file: UploadedFile) -> BusinessRecord:
     business = await service.replace_logo(caller, await file.read())
     return BusinessRecord.model_validate(business)
 

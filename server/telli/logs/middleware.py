@@ -33,18 +33,24 @@ class RequestLogMiddleware:
         context_token = current_request_id.set(request_id)
         start_time = time.perf_counter()
         status_code: int | None = None
+        is_sending = False
 
         async def send_with_request_id(message: Message) -> None:
-            nonlocal status_code
+            nonlocal status_code, is_sending
             if message["type"] == "http.response.start":
                 status_code = message["status"]
                 header = (b"x-request-id", request_id.encode())
                 message["headers"] = [*message.get("headers", ()), header]
+            is_sending = True
             await send(message)
+            is_sending = False
 
         try:
             await self._app(scope, receive, send_with_request_id)
         except Exception:
+            if is_sending:
+                # The body size limiter raises from `send` to end a request that it has answered.
+                raise
             logger.exception("unhandled error")
             if status_code is None:
                 body = ErrorResponse(

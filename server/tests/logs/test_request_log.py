@@ -48,10 +48,11 @@ def test_unknown_path_is_not_logged(anonymous_client, caplog):
     assert EMAIL not in caplog.text
 
 
-def test_oversized_request_is_logged(owner_client, caplog):
+def test_oversized_request_is_logged_without_an_error(owner_client, caplog):
     owner_client.post("/halls", content=b" " * 2_000_000)
 
     assert "status=413" in caplog.text
+    assert "unhandled error" not in caplog.text
 
 
 def test_line_from_an_endpoint_thread_has_the_request_id(app, anonymous_client, caplog):
