@@ -14,8 +14,6 @@ from schemathesis.specs.openapi.checks import (
     response_schema_conformance,
     status_code_conformance,
 )
-from starlette.applications import Starlette
-from starlette.routing import Mount
 
 from tests.support.sample_requests import (
     OPERATIONS_BY_ROUTE,
@@ -34,10 +32,13 @@ CHECKS = [
 
 @pytest.fixture(scope="module")
 def schema(shared_app):
-    # A mounted app gets no lifespan events. Schemathesis would leave the scheduler running.
-    host_app = Starlette(routes=[Mount("/", shared_app)])
+    async def serve_request(scope, receive, send):
+        # Schemathesis never ends a lifespan, which would leave the scheduler running.
+        if scope["type"] != "lifespan":
+            await shared_app(scope, receive, send)
+
     config = schemathesis.Config.from_dict({"generation": {"with-security-parameters": False}})
-    return schemathesis.openapi.from_asgi("/openapi.json", host_app, config=config)
+    return schemathesis.openapi.from_asgi("/openapi.json", serve_request, config=config)
 
 
 @pytest.fixture
@@ -52,10 +53,12 @@ def sample_body(route, records):
 
 @st.composite
 def draw_case(draw, operation, sample_record, sample_body):
-    """Draw a case, and mix in sample values so that it gets past the look-up of its ids."""
+    """Draw a case. Most get sample ids and fields, so that they reach the domain's rules."""
     case = draw(st.one_of(operation.as_strategy(mode) for mode in GenerationMode))
-    if draw(st.integers(0, 4)) == 4:
+    should_use_samples = draw(st.sampled_from([True, True, True, False]))
+    if not should_use_samples:
         return case
+    case.headers.pop("Idempotency-Key", None)
     case.path_parameters = {name: sample_record[name] for name in case.path_parameters}
     if sample_body and isinstance(case.body, dict) and case.body:
         field_names = draw(st.lists(st.sampled_from(list(case.body)), min_size=1, max_size=3))
