@@ -5,6 +5,7 @@ import { type PropsWithChildren, type ReactNode, useContext } from "react";
 import { AuthNavigator } from "@/app/auth/AuthNavigator";
 import { QueryProvider } from "@/contexts/QueryProvider";
 import { StoreProvider } from "@/contexts/StoreProvider";
+import { ErrorBoundary } from "@/components/ErrorBoundary";
 import { useAuth } from "@/contexts/auth";
 import { ColorSchemeContext } from "@/contexts/theme";
 
@@ -43,9 +44,11 @@ function NavigationRoot({ onReady, children }: PropsWithChildren<RootNavigatorPr
   return (
     <QueryProvider>
       <StatusBar style={isDark ? "light" : "dark"} />
-      <NavigationContainer theme={isDark ? DarkTheme : DefaultTheme} onReady={onReady}>
-        {children}
-      </NavigationContainer>
+      <ErrorBoundary onError={onReady}>
+        <NavigationContainer theme={isDark ? DarkTheme : DefaultTheme} onReady={onReady}>
+          {children}
+        </NavigationContainer>
+      </ErrorBoundary>
     </QueryProvider>
   );
 }

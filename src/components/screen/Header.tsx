@@ -2,7 +2,7 @@ import { DrawerActions, useNavigation } from "@react-navigation/native";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import Menu from "lucide-react-native/icons/menu";
 import X from "lucide-react-native/icons/x";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -21,7 +21,7 @@ const LEADING_BUTTONS = {
 export interface HeaderProps {
   title: string;
   leadingButton?: keyof typeof LEADING_BUTTONS;
-  /** One `IconButton`. */
+  /** An `IconButton`, or a row of two. */
   headerAction?: ReactNode;
 }
 
@@ -29,6 +29,8 @@ export function Header({ title, leadingButton = "back", headerAction }: HeaderPr
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  // The leading side takes the same width, which keeps the title centred.
+  const [actionWidth, setActionWidth] = useState(sizes.touchTarget);
   const { icon, labelKey } = LEADING_BUTTONS[leadingButton];
 
   function runLeadingAction(): void {
@@ -38,7 +40,9 @@ export function Header({ title, leadingButton = "back", headerAction }: HeaderPr
 
   return (
     <Row gap={spacing.tiny} style={styles.header}>
-      <IconButton icon={icon} size={24} label={t(labelKey)} onPress={runLeadingAction} />
+      <View style={{ width: actionWidth }}>
+        <IconButton icon={icon} size={24} label={t(labelKey)} onPress={runLeadingAction} />
+      </View>
       <AppText
         role="heading"
         variant="heading"
@@ -48,7 +52,12 @@ export function Header({ title, leadingButton = "back", headerAction }: HeaderPr
       >
         {title}
       </AppText>
-      <View style={styles.action}>{headerAction}</View>
+      <View
+        style={styles.action}
+        onLayout={(event) => setActionWidth(event.nativeEvent.layout.width)}
+      >
+        {headerAction}
+      </View>
     </Row>
   );
 }

@@ -1,5 +1,7 @@
 export const errors = {
   loadFailedTitle: "Couldn’t load this",
+  crashTitle: "Something went wrong",
+  crashMessage: "This screen couldn’t be shown. Everything you saved is safe.",
   offlineTitle: "No connection",
   missingRecordTitle: "Nothing here",
   storageFailed: "Couldn’t save on this phone. Free up some storage and try again.",
@@ -33,7 +35,8 @@ export const errors = {
     total_required: "Enter the booking’s total first.",
     total_below_paid: "The total can’t be less than what has been paid.",
     refund_exceeds_paid: "Refunds can’t be more than what has been paid.",
-    invalid_spreadsheet: "That file can’t be read. Save it as .xlsx or .csv and try again.",
+    invalid_spreadsheet:
+      "That file can’t be read. Save it as .xlsx or .csv, without a password, and try again.",
     missing_columns: "The file needs a header row with Date and Client columns.",
     too_many_rows: "A file can have up to 20,000 rows.",
     spreadsheet_too_large: "The file’s contents are over 100 MB. Split it and try again.",

@@ -2,6 +2,8 @@ import type { errors as english } from "../en/errors";
 
 export const errors: typeof english = {
   loadFailedTitle: "Yüklenemedi",
+  crashTitle: "Bir sorun oluştu",
+  crashMessage: "Bu ekran gösterilemedi. Kaydettiğiniz her şey güvende.",
   offlineTitle: "Bağlantı yok",
   missingRecordTitle: "Kayıt bulunamadı",
   storageFailed: "Telefona kaydedilemedi. Biraz yer açıp tekrar deneyin.",
@@ -35,7 +37,8 @@ export const errors: typeof english = {
     total_required: "Önce rezervasyonun toplam tutarını girin.",
     total_below_paid: "Toplam tutar ödenenden az olamaz.",
     refund_exceeds_paid: "İadeler ödenen tutardan fazla olamaz.",
-    invalid_spreadsheet: "Dosya okunamadı. .xlsx veya .csv olarak kaydedip tekrar deneyin.",
+    invalid_spreadsheet:
+      "Dosya okunamadı. Şifresiz bir .xlsx veya .csv olarak kaydedip tekrar deneyin.",
     missing_columns: "Dosyada Tarih ve Müşteri sütunlarını içeren bir başlık satırı olmalı.",
     too_many_rows: "Bir dosyada en fazla 20.000 satır olabilir.",
     spreadsheet_too_large: "Dosyanın içeriği 100 MB’ı aşıyor. Bölüp tekrar deneyin.",
