@@ -1,1 +1,8 @@
-export const bookings = {};
+export const bookings = {
+  expired: "Expired",
+  timeLeft: {
+    minutes: "{{count}} min left",
+    hours: "{{count}} h left",
+    days: "{{count}} days left",
+  },
+};

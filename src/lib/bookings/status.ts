@@ -1,4 +1,4 @@
-import { HOUR_MS } from "@/constants/time";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/constants/time";
 import type { Booking, BookingStatus } from "@/lib/api/types";
 
 const EXPIRY_WARNING_MS = 48 * HOUR_MS;
@@ -18,4 +18,24 @@ export function getEffectiveStatus(booking: Booking, now: number): BookingStatus
 export function isOptionExpiring(booking: Booking, now: number): boolean {
   const remainingMs = getOptionRemainingMs(booking, now);
   return remainingMs !== null && remainingMs > 0 && remainingMs <= EXPIRY_WARNING_MS;
+}
+
+/** Whether `booking` is an option that ran out, before or after the server's job cancelled it. */
+export function isOptionExpired(booking: Booking, now: number): boolean {
+  if (booking.status === "cancelled") return booking.cancellationCause === "expired";
+  return getEffectiveStatus(booking, now) === "cancelled";
+}
+
+interface Countdown {
+  unit: "minutes" | "hours" | "days";
+  count: number;
+}
+
+/** Rounds `remainingMs` down, so that a countdown never promises time that the option lacks. */
+export function getCountdown(remainingMs: number): Countdown {
+  if (remainingMs > EXPIRY_WARNING_MS) {
+    return { unit: "days", count: Math.floor(remainingMs / DAY_MS) };
+  }
+  if (remainingMs >= HOUR_MS) return { unit: "hours", count: Math.floor(remainingMs / HOUR_MS) };
+  return { unit: "minutes", count: Math.max(1, Math.floor(remainingMs / MINUTE_MS)) };
 }
