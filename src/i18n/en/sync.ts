@@ -1,1 +1,3 @@
-export const sync = {};
+export const sync = {
+  badge: { pending: "Pending", failed: "Not sent" },
+};

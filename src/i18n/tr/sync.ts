@@ -1,3 +1,5 @@
 import type { sync as english } from "../en/sync";
 
-export const sync: typeof english = {};
+export const sync: typeof english = {
+  badge: { pending: "Bekliyor", failed: "Gönderilemedi" },
+};
