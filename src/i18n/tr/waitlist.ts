@@ -1,3 +1,36 @@
 import type { waitlist as english } from "../en/waitlist";
 
-export const waitlist: typeof english = {};
+export const waitlist: typeof english = {
+  title: "Bekleme listesi",
+  add: "Bekleme listesine ekle",
+  addShort: "Ekle",
+  emptyTitle: "Bekleyen kimse yok",
+  emptyMessage: "Dolu bir seansı isteyen olursa o günü açıp bekleme listesine ekleyin.",
+  openCalendar: "Takvimi aç",
+  freed: "Boşalan seanslar",
+  waiting: "Bekleyenler",
+  position: "{{position}}. sırada",
+  book: "Rezerve et",
+  bookClient: "Rezerve et: {{name}}",
+  hold: "Opsiyon ver",
+  openClient: "Müşteri bilgileri",
+  entryActions: "İşlemler: {{name}}",
+  form: {
+    eventType: "Etkinlik",
+    guestCount: "Davetli sayısı",
+    optional: "İsteğe bağlı",
+    notes: "Notlar",
+    notesPlaceholder: "Uygun olabilecek diğer tarihler…",
+    hint: "Bu seans boşalırsa ekibe haber verilir. Kendiliğinden rezervasyon yapılmaz.",
+    alreadyWaiting: "Bu müşteri zaten bu seansı bekliyor.",
+    alreadyHolding: "Bu seans zaten bu müşteriye ayrılmış.",
+    saved: "Bekleme listesine eklendi",
+  },
+  removal: {
+    action: "Listeden çıkar",
+    title: "Listeden çıkarılsın mı?",
+    message: "{{name}} bu seanstaki sırasını kaybedecek.",
+    confirm: "Çıkar",
+    done: "Bekleme listesinden çıkarıldı",
+  },
+};

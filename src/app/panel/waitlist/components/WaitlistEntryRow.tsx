@@ -1,0 +1,46 @@
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useClientName } from "@/app/panel/clients/useClientName";
+import { AppText } from "@/components/AppText";
+import { IconButton } from "@/components/IconButton";
+import { TextButton } from "@/components/TextButton";
+import { Column, Row } from "@/components/layout";
+import { spacing } from "@/constants/theme";
+import { joinDetails } from "@/lib/text";
+
+import { type EntryOptions, useEntryActions } from "../useEntryActions";
+
+export function WaitlistEntryRow(options: EntryOptions): ReactNode {
+  const { t } = useTranslation();
+  const { clientId, eventType, guestCount, notes } = options.entry;
+  const name = useClientName(clientId);
+  const { canBook, openBookingForm, openMenu } = useEntryActions(options);
+
+  return (
+    <Row gap={spacing.tiny}>
+      <Column gap={0} isFlexible>
+        <AppText variant="bodyStrong" numberOfLines={2}>
+          {name}
+        </AppText>
+        <AppText variant="caption" color="secondaryText" numberOfLines={3}>
+          {joinDetails([
+            t(`common.eventType.${eventType}`),
+            guestCount !== null && t("common.guestCount", { count: guestCount }),
+            notes,
+          ])}
+        </AppText>
+      </Column>
+      {canBook && (
+        <TextButton
+          label={t("waitlist.book")}
+          accessibilityLabel={t("waitlist.bookClient", { name })}
+          isTinted
+          onPress={() => openBookingForm("booked")}
+        />
+      )}
+      <IconButton icon={Ellipsis} label={t("waitlist.entryActions", { name })} onPress={openMenu} />
+    </Row>
+  );
+}
