@@ -35,7 +35,8 @@ export function DateField({
   const today = useToday();
   const openDatePicker = useDatePicker();
   const { label, error } = fieldProps;
-  const text = value === null ? t("common.none") : formatDate(value, "shortDate");
+  const placeholder = t(onClear ? "common.none" : "common.choose");
+  const text = value === null ? placeholder : formatDate(value, "shortDate");
   const canClear = onClear !== undefined && value !== null;
 
   function pickDate(): void {
