@@ -1,0 +1,55 @@
+import type { Payment } from "@/lib/api/types";
+import { groupBy, memoizeByIdentity } from "@/lib/collections";
+import type { Tables } from "@/lib/sync/tables";
+
+import { getNetAmount } from "./payments";
+
+export interface MoneySummary {
+  /** Null while the booking has no price, as `balance` is. */
+  totalAmount: number | null;
+  balance: number | null;
+  /** Payments less refunds, without voided ones. */
+  paidAmount: number;
+  depositAmount: number;
+  nextDueDate: string | null;
+  isRefundDecided: boolean;
+  payments: readonly Payment[];
+}
+
+const groupPaymentsByBooking = memoizeByIdentity((payments: Tables["payments"]) =>
+  groupBy(payments.values(), (payment) => payment.bookingId),
+);
+
+export function getMoneySummary(
+  tables: Pick<Tables, "bookingMoney" | "payments">,
+  bookingId: string,
+): MoneySummary {
+  const money = tables.bookingMoney.get(bookingId);
+  const payments = groupPaymentsByBooking(tables.payments).get(bookingId) ?? [];
+  const totalAmount = money?.totalAmount ?? null;
+  let paidAmount = 0;
+  let depositAmount = 0;
+  for (const payment of payments) {
+    const netAmount = getNetAmount(payment);
+    paidAmount += netAmount;
+    if (payment.kind === "deposit") depositAmount += netAmount;
+  }
+  return {
+    totalAmount,
+    balance: totalAmount === null ? null : totalAmount - paidAmount,
+    paidAmount,
+    depositAmount,
+    nextDueDate: money?.nextDueDate ?? null,
+    isRefundDecided: money?.isRefundDecided ?? false,
+    payments,
+  };
+}
+
+export function hasOpenBalance({ balance }: MoneySummary): boolean {
+  return balance !== null && balance > 0;
+}
+
+/** For a cancelled booking: whether it holds money that the owner has neither refunded nor kept. */
+export function isRefundUndecided({ paidAmount, isRefundDecided }: MoneySummary): boolean {
+  return paidAmount > 0 && !isRefundDecided;
+}
