@@ -1,3 +1,61 @@
 import type { calendar as english } from "../en/calendar";
 
-export const calendar: typeof english = {};
+export const calendar: typeof english = {
+  shareFreeDays: "Boş günleri paylaş",
+  newBooking: "Yeni rezervasyon",
+  chooseMonth: "Ay seçin",
+  previousMonth: "Önceki ay",
+  nextMonth: "Sonraki ay",
+  previousYear: "Önceki yıl",
+  nextYear: "Sonraki yıl",
+  freeHallCount_zero: "Boş salon yok",
+  freeHallCount_one: "{{count}} salon boş",
+  freeHallCount_other: "{{count}} salon boş",
+  session: { day: "gündüz", evening: "akşam" },
+  status: {
+    free: "boş",
+    option: "opsiyonlu",
+    booked: "dolu",
+    closed: "kapalı",
+    notOffered: "seansı yok",
+  },
+  badge: {
+    expiring: "opsiyon süresi doluyor",
+    pending: "gönderilmeyi bekliyor",
+    failed: "değişiklik gönderilemedi",
+  },
+  legend: {
+    freeHalls: "Boş salon sayısı",
+    partlyTaken: "Kısmen dolu",
+    expiring: "Süresi doluyor",
+    pending: "Bekliyor",
+    failed: "Gönderilemedi",
+  },
+  noHall: {
+    title: "Henüz salon yok",
+    ownerMessage: "Salonunuzu ekleyin, takvimi burada açılsın.",
+    staffMessage: "İşletme sahibi salon ekleyince takvim burada açılır.",
+  },
+  comingUp: {
+    title: "Yaklaşanlar",
+    showAll: "Tüm rezervasyonları gör",
+    emptyTitle: "Yaklaşan rezervasyon yok",
+    firstUseTitle: "Takviminiz hazır",
+    bookHint: "Opsiyon ya da rezervasyon için bir güne dokunun.",
+    viewHint: "Yeni rezervasyonlar burada listelenir.",
+    import: "Excel’den aktar",
+  },
+  day: {
+    subtitle: "{{hallName}} · {{capacity, number}} kişilik",
+    capacity: "{{capacity, number}} kişilik",
+    hold: "Opsiyon koy",
+    book: "Rezerve et",
+    optionExpiry: "Opsiyon bitişi: {{expiry}}",
+    past: "Bu tarih geçti.",
+    readOnly: "Deneme süresi bittiği için yeni rezervasyon eklenemiyor.",
+    notAllowed: "Rezervasyon eklemek için işletme sahibinden yetki isteyin.",
+    closedWithoutReason: "Rezervasyona kapalı",
+    otherHalls: "Aynı gün diğer salonlar",
+    closeDay: "Bu günü rezervasyona kapat",
+  },
+};

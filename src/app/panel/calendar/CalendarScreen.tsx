@@ -1,8 +1,62 @@
+import CalendarSearch from "lucide-react-native/icons/calendar-search";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 
+import { usePanelNavigation } from "@/app/navigation/routes";
 import { DrawerScreen } from "@/app/panel/DrawerScreen";
+import { HallChips } from "@/components/HallChips";
+import { IconButton } from "@/components/IconButton";
+import { Row } from "@/components/layout";
+import { ScreenScroll } from "@/components/screen/ScreenScroll";
+import { SyncRefreshControl } from "@/components/screen/SyncRefreshControl";
 import { useBusiness } from "@/contexts/membership";
+import { useTable } from "@/contexts/store";
+import { listActiveHalls } from "@/lib/halls";
+
+import { CalendarFooter } from "./components/CalendarFooter";
+import { ComingUp } from "./components/ComingUp";
+import { MonthCard } from "./components/MonthCard";
+import { NoHallState } from "./components/NoHallState";
+import { useCalendarSelection } from "./useCalendarSelection";
 
 export function CalendarScreen(): ReactNode {
-  return <DrawerScreen title={useBusiness().name} />;
+  const { t } = useTranslation();
+  const navigation = usePanelNavigation();
+  const business = useBusiness();
+  const activeHalls = listActiveHalls(useTable("halls"));
+  const { month, hallId, halls, setMonth, setHallId } = useCalendarSelection(activeHalls);
+  const hasHalls = activeHalls.length > 0;
+
+  return (
+    <DrawerScreen
+      title={business.name}
+      headerAction={
+        <Row gap={0}>
+          <IconButton
+            icon={CalendarSearch}
+            label={t("navigation.FindDate")}
+            onPress={() => navigation.navigate("Main", { screen: "FindDate" })}
+          />
+        </Row>
+      }
+      toolbar={hasHalls && <HallChips halls={activeHalls} hallId={hallId} onChange={setHallId} />}
+      footer={hasHalls && <CalendarFooter hallId={hallId} />}
+    >
+      <ScreenScroll refreshControl={<SyncRefreshControl />}>
+        {hasHalls ? (
+          <>
+            <MonthCard
+              month={month}
+              halls={halls}
+              onMonthChange={setMonth}
+              onDayPress={(date) => navigation.navigate("Day", { date, hallId })}
+            />
+            <ComingUp hallId={hallId} />
+          </>
+        ) : (
+          <NoHallState />
+        )}
+      </ScreenScroll>
+    </DrawerScreen>
+  );
 }

@@ -1,0 +1,45 @@
+import Plus from "lucide-react-native/icons/plus";
+import Share2 from "lucide-react-native/icons/share-2";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions } from "react-native";
+
+import { usePanelNavigation } from "@/app/navigation/routes";
+import { Button } from "@/components/Button";
+import { usePermissions } from "@/contexts/membership";
+
+/** On a narrower screen, two labels fit on one line only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 380;
+
+export function CalendarFooter({ hallId }: { hallId: string | null }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = usePanelNavigation();
+  const { canCreateBooking } = usePermissions();
+  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS || !canCreateBooking;
+
+  return (
+    <>
+      <Button
+        label={t("calendar.shareFreeDays")}
+        icon={hasIcons ? Share2 : undefined}
+        variant="secondary"
+        style={styles.button}
+        onPress={() => navigation.navigate("ShareFreeDays", { hallId })}
+      />
+      {canCreateBooking && (
+        <Button
+          label={t("calendar.newBooking")}
+          icon={hasIcons ? Plus : undefined}
+          style={styles.button}
+          onPress={() =>
+            navigation.navigate("BookingForm", { defaults: hallId === null ? {} : { hallId } })
+          }
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, flexShrink: 1, alignSelf: "stretch" },
+});
