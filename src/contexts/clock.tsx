@@ -11,11 +11,17 @@ const TICK_INTERVAL_MS = 30 * SECOND_MS;
 const NowContext = createContext<number | null>(null);
 const TodayContext = createContext<string | null>(null);
 
-export function ClockProvider({ children }: PropsWithChildren): ReactNode {
-  const [now, setNow] = useState(Date.now);
+interface ClockProviderProps extends PropsWithChildren {
+  /** Corrects a device clock that is wrong. */
+  offsetMs?: number;
+}
+
+export function ClockProvider({ offsetMs = 0, children }: ClockProviderProps): ReactNode {
+  const [deviceTime, setDeviceTime] = useState(Date.now);
+  const now = deviceTime + offsetMs;
 
   useEffect(() => {
-    const updateNow = (): void => setNow(Date.now());
+    const updateNow = (): void => setDeviceTime(Date.now());
     const timer = setInterval(updateNow, TICK_INTERVAL_MS);
     const subscription = AppState.addEventListener("change", updateNow);
     return () => {
