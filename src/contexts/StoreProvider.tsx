@@ -34,7 +34,7 @@ export function StoreProvider({ memberId, token, children }: StoreProviderProps)
   useEffect(() => {
     function refreshFromServer(): void {
       // Offline, the stored account stays in use.
-      void Promise.allSettled([refreshAccount(), syncEngine.syncLoop.requestSync()]);
+      void Promise.allSettled([refreshAccount(), syncEngine.resumeSyncing()]);
     }
     refreshFromServer();
     const subscription = AppState.addEventListener("change", (appState) => {

@@ -4,9 +4,10 @@ import type { KeyValueStorage } from "@/services/types";
 
 import { applyPendingChanges } from "./applyPendingChanges";
 import { type Cache, clearCache, EMPTY_CACHE, readCache, writeCache } from "./cacheStorage";
+import { getMemberPrefix, listKeys, removeKeys } from "./memberStorage";
 import type { Pull } from "./pullChanges";
 import { type Queue, removeSyncedChanges } from "./queue";
-import { readQueue, writeQueue } from "./queueStorage";
+import { getQueueKey, readQueue, writeQueue } from "./queueStorage";
 import { EMPTY_TABLES, mergeTables, type Tables } from "./tables";
 
 export interface LocalState extends Cache {
@@ -47,12 +48,13 @@ export class LocalStore {
       const state = this.state.getState();
       if (!state.isLoaded) throw new Error("updateQueue was called before loadState succeeded");
       const queue = transition(state.queue);
+      if (queue === state.queue) return;
       await writeQueue(this.storage, this.memberId, queue);
       this.publishState(state, queue);
     });
   }
 
-  storePull({ cursor, updates, isFullSync }: Pull): Promise<void> {
+  storePull({ cursor, updates, isFullSync }: Omit<Pull, "clockOffsetMs">): Promise<void> {
     return this.runExclusively(async () => {
       const state = this.state.getState();
       const serverTables = mergeTables(isFullSync ? EMPTY_TABLES : state.serverTables, updates);
@@ -66,12 +68,15 @@ export class LocalStore {
     });
   }
 
-  /** Erases the stored data and refuses later writes, such as those of responses still on their way. */
+  /** Erases the member's keys and refuses later writes, such as those of responses still on their way. */
   closeAndErase({ shouldKeepQueue }: { shouldKeepQueue: boolean }): Promise<void> {
     return this.runExclusively(async () => {
       this.isClosed = true;
       await clearCache(this.storage, this.memberId);
-      if (!shouldKeepQueue) await writeQueue(this.storage, this.memberId, []);
+      const keys = await listKeys(this.storage, getMemberPrefix(this.memberId));
+      const keptKey = shouldKeepQueue ? getQueueKey(this.memberId) : null;
+      const erasedKeys = keys.filter((key) => key !== keptKey);
+      await removeKeys(this.storage, erasedKeys);
     });
   }
 

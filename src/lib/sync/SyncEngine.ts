@@ -4,14 +4,10 @@ import type { Services, Unsubscribe } from "@/services/types";
 
 import { LocalStore } from "./LocalStore";
 import { SyncLoop } from "./SyncLoop";
-import type { Change } from "./changes";
-import {
-  correctChange,
-  createPendingChange,
-  discardChange,
-  type Queue,
-  retryChange,
-} from "./queue";
+import { type Change, isEmptyUpdate } from "./changes";
+import { correctChange } from "./corrections";
+import { createPendingChange, discardChange, type Queue, retryChange } from "./queue";
+import { checkQueueSize } from "./queueStorage";
 import { subscribeToRevisions } from "./revisionSocket";
 
 interface SyncEngineOptions {
@@ -29,6 +25,8 @@ export class SyncEngine {
   readonly syncLoop: SyncLoop;
 
   private isSignedOut = false;
+  private isStopped = false;
+  private closeSocket: Unsubscribe | null = null;
 
   constructor(private readonly options: SyncEngineOptions) {
     this.apiClient = this.createApiClient();
@@ -39,33 +37,41 @@ export class SyncEngine {
   /** Creates a client with its own `timeoutMs`, for uploads and other long requests. */
   createApiClient(timeoutMs?: number): ApiClient {
     const { services, token } = this.options;
-    const onUnauthenticated = (): void => void this.signOut("revoked");
+    const onUnauthenticated = (): void => {
+      // A late 401 for a replaced token must not sign out the auth session that replaced it.
+      if (!this.isStopped) void this.signOut("revoked");
+    };
     return createApiClient(services.server, { token, timeoutMs, onUnauthenticated });
   }
 
   /** Syncs whenever the device is online. The local store must be loaded. */
   startSyncing(): Unsubscribe {
-    const { services, token } = this.options;
-    const requestSync = (): void => void this.syncLoop.requestSync();
-    let closeSocket: Unsubscribe | null = null;
-
+    this.isStopped = false;
     this.syncLoop.start();
-    const unsubscribeFromNetwork = services.network.subscribe((isOnline) => {
+    const unsubscribeFromNetwork = this.options.services.network.subscribe((isOnline) => {
+      if (this.isSignedOut) return;
       this.syncLoop.setOnline(isOnline);
-      // A socket does not survive a change of network, and may not report that it has closed.
-      closeSocket?.();
-      closeSocket = isOnline ? subscribeToRevisions(services.server, token, requestSync) : null;
+      this.replaceSocket({ shouldOpen: isOnline });
     });
     return () => {
       unsubscribeFromNetwork();
-      closeSocket?.();
-      this.syncLoop.stop();
+      this.stopSyncing();
     };
   }
 
-  /** Stores `changes` in one write, or rejects and stores none. */
+  /** Syncs and replaces the socket, after the app has been in the background. */
+  resumeSyncing(): Promise<void> {
+    this.replaceSocket({ shouldOpen: this.closeSocket !== null });
+    return this.syncLoop.requestSync();
+  }
+
+  /** Stores `changes` in one write, or rejects and stores none. Empty updates are left out. */
   enqueueChanges(changes: readonly Change[]): Promise<void> {
-    return this.updateQueue((queue) => [...queue, ...this.createPendingChanges(changes)]);
+    return this.updateQueue((queue) => {
+      const extendedQueue = [...queue, ...this.createPendingChanges(changes)];
+      checkQueueSize(extendedQueue);
+      return extendedQueue;
+    });
   }
 
   correctChange(changeId: string, corrections: readonly Change[]): Promise<void> {
@@ -86,7 +92,7 @@ export class SyncEngine {
   async signOut(cause: SignOutCause): Promise<void> {
     if (this.isSignedOut) return;
     this.isSignedOut = true;
-    this.syncLoop.stop();
+    this.stopSyncing();
     // Storage that cannot be erased must not keep the user signed in.
     await Promise.allSettled([
       this.localStore.closeAndErase({ shouldKeepQueue: cause === "revoked" }),
@@ -94,9 +100,28 @@ export class SyncEngine {
     this.options.onSignOut(cause);
   }
 
+  private stopSyncing(): void {
+    this.isStopped = true;
+    this.syncLoop.stop();
+    this.replaceSocket({ shouldOpen: false });
+  }
+
+  /** A socket survives neither a suspension nor a change of network, and may not report its end. */
+  private replaceSocket({ shouldOpen }: { shouldOpen: boolean }): void {
+    const { services, token } = this.options;
+    const requestSync = (): void => void this.syncLoop.requestSync();
+    this.closeSocket?.();
+    this.closeSocket = shouldOpen
+      ? subscribeToRevisions(services.server, token, requestSync)
+      : null;
+  }
+
   private createPendingChanges(changes: readonly Change[]): Queue {
     const { generateId } = this.options.services.device;
-    return changes.map((change) => createPendingChange(change, generateId(), Date.now()));
+    const now = Date.now() + this.syncLoop.status.getState().clockOffsetMs;
+    return changes
+      .filter((change) => !isEmptyUpdate(change))
+      .map((change) => createPendingChange(change, generateId(), now));
   }
 
   private async updateQueue(transition: (queue: Queue) => Queue): Promise<void> {

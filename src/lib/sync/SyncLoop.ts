@@ -17,6 +17,8 @@ export interface SyncStatus {
   pullProgress: number;
   pullFailure: RequestFailure | null;
   hasStorageFailed: boolean;
+  /** What to add to the device's clock to get the server's, as of the last pull. */
+  clockOffsetMs: number;
 }
 
 /** The one loop that sends the queue in order and then pulls. Every trigger only wakes it. */
@@ -27,6 +29,7 @@ export class SyncLoop {
     pullProgress: 0,
     pullFailure: null,
     hasStorageFailed: false,
+    clockOffsetMs: 0,
   }));
 
   private currentRun: Promise<void> | null = null;
@@ -44,6 +47,7 @@ export class SyncLoop {
     this.isStarted = true;
   }
 
+  /** Responses that arrive afterwards are ignored: another engine may own the storage by then. */
   stop(): void {
     this.isStarted = false;
     clearTimeout(this.retryTimer);
@@ -87,7 +91,7 @@ export class SyncLoop {
     try {
       const isQueueSent = await this.sendQueue();
       const pull = await this.fetchPull();
-      if (pull === null) return false;
+      if (pull === null || !this.isStarted) return false;
       await this.localStore.storePull(pull);
       this.status.setState({ hasStorageFailed: false });
       return isQueueSent;
@@ -98,13 +102,14 @@ export class SyncLoop {
     }
   }
 
-  /** Returns false if a change failed for a reason that a retry may cure. */
+  /** Returns false if a change failed for a transient reason. */
   private async sendQueue(): Promise<boolean> {
     const failedIds = new Set<string>();
     while (this.canSync()) {
       const change = selectNextChange(this.localStore.state.getState().queue, failedIds);
       if (change === null) break;
       const failure = await sendChange(this.apiClient, change).then(() => null, getRequestFailure);
+      if (!this.isStarted) break;
       if (failure === null) {
         await this.localStore.updateQueue((queue) => acknowledgeChange(queue, change.id));
         continue;
@@ -122,9 +127,10 @@ export class SyncLoop {
     const { cursor } = this.localStore.state.getState();
     try {
       const pull = await pullChanges(this.apiClient, cursor, (pullProgress) =>
-        this.status.setState({ pullProgress }),
+        this.status.setState({ pullFailure: null, pullProgress }),
       );
-      this.status.setState({ pullFailure: null, pullProgress: 1 });
+      const { clockOffsetMs } = pull;
+      this.status.setState({ pullFailure: null, pullProgress: 1, clockOffsetMs });
       return pull;
     } catch (error) {
       this.status.setState({ pullFailure: getRequestFailure(error), pullProgress: 0 });

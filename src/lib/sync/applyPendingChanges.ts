@@ -1,49 +1,65 @@
-import type { Booking, Schemas } from "@/lib/api/types";
-
 import type { PendingChange } from "./changes";
-import { listDependents } from "./dependents";
+import { listOrphans } from "./dependents";
+import { buildNewRecord, getChangedFields } from "./pendingFields";
 import type { Queue } from "./queue";
-import { createEmptyTables, mergeTables, type RecordByEntity, type Tables } from "./tables";
+import {
+  createEmptyTables,
+  type EntityName,
+  mergeTable,
+  mergeTables,
+  type MutableTables,
+  type RecordByEntity,
+  type Table,
+  type Tables,
+} from "./tables";
 
-/** The values that the server gives to fields that a new record's payload leaves out. */
-const DEFAULT_FIELDS: { [Entity in keyof Tables]?: Partial<RecordByEntity[Entity]> } = {
-  halls: { sessions: ["day", "evening"], archived: false },
-  clients: { notes: "" },
-  bookings: {
-    packageId: null,
-    optionExpiresAt: null,
-    notes: "",
-    cancellationCause: null,
-    cancellationReason: "",
-  },
-  waitlistEntries: { eventType: "wedding", guestCount: null, notes: "" },
-  packages: { notes: "", archived: false },
-  bookingMoney: { totalAmount: null, nextDueDate: null, isRefundDecided: false },
-  // Receipt numbers start at 1 and are assigned by the server.
-  payments: { isOpening: false, receiptNumber: 0, voidedAt: null, voidReason: "" },
-};
+/** The server's records, and the versions that the changes applied so far have made of them. */
+interface Overlay {
+  serverTables: Tables;
+  updates: MutableTables;
+}
+
+const lastMergeByServerTable = new WeakMap<Table, { updatesJson: string; table: Table }>();
 
 /** Returns what the screens show: the server's last state with the queue applied on top. */
 export function applyPendingChanges(serverTables: Tables, queue: Queue): Tables {
-  const [businessId] = serverTables.businesses.keys();
-  const updates = createEmptyTables();
-  for (const change of listEffectiveChanges(queue)) {
-    const table: Map<string, object> = updates[change.entity];
-    const record = table.get(change.recordId) ?? serverTables[change.entity].get(change.recordId);
-    if (record && change.op !== "create") {
-      table.set(change.recordId, { ...record, ...getChangedFields(change) });
-    } else if (!record && canCreateRecord(change)) {
-      table.set(change.recordId, { businessId, ...buildNewRecord(change) });
-    }
+  const overlay = { serverTables, updates: createEmptyTables() };
+  const orphans = new Set(listOrphans(queue, (change) => change.status === "rejected"));
+  for (const change of queue) {
+    if (change.status === "rejected" || orphans.has(change)) continue;
+    resetRefundDecision(overlay, change);
+    applyChange(overlay, change);
   }
-  return mergeTables(serverTables, updates);
+  return mergeTables(serverTables, overlay.updates, mergeTableMemoized);
 }
 
-function listEffectiveChanges(queue: Queue): Queue {
-  const orphanedChanges = new Set(
-    listDependents(queue, (change) => change.status === "rejected" && change.op === "create"),
-  );
-  return queue.filter((change) => change.status !== "rejected" && !orphanedChanges.has(change));
+/** Screens rebuild their indexes for each new table, so equal updates must give the same table. */
+function mergeTableMemoized(serverTable: Table, updates: Table): Table {
+  const updatesJson = JSON.stringify([...updates.values()]);
+  const lastMerge = lastMergeByServerTable.get(serverTable);
+  if (lastMerge?.updatesJson === updatesJson) return lastMerge.table;
+  const table = mergeTable(serverTable, updates);
+  lastMergeByServerTable.set(serverTable, { updatesJson, table });
+  return table;
+}
+
+function findRecord<Entity extends EntityName>(
+  { serverTables, updates }: Overlay,
+  entity: Entity,
+  recordId: string,
+): RecordByEntity[Entity] | undefined {
+  return updates[entity].get(recordId) ?? serverTables[entity].get(recordId);
+}
+
+function applyChange(overlay: Overlay, change: PendingChange): void {
+  const table: Map<string, object> = overlay.updates[change.entity];
+  const record = findRecord(overlay, change.entity, change.recordId);
+  if (record && change.op !== "create") {
+    table.set(change.recordId, { ...record, ...getChangedFields(change) });
+  } else if (!record && canCreateRecord(change)) {
+    const [businessId] = overlay.serverTables.businesses.keys();
+    table.set(change.recordId, { businessId, ...buildNewRecord(change) });
+  }
 }
 
 /** The first update of a price creates its record. */
@@ -51,39 +67,29 @@ function canCreateRecord({ op, entity }: PendingChange): boolean {
   return op === "create" || entity === "bookingMoney" || entity === "packagePrices";
 }
 
-function buildNewRecord(change: PendingChange): object {
-  return {
-    id: change.recordId,
-    createdAt: change.createdAt,
-    updatedAt: change.createdAt,
-    deletedAt: null,
-    ...DEFAULT_FIELDS[change.entity],
-    ...getChangedFields(change),
-  };
+/** As on the server, a refund decision covers neither more money nor a reinstated booking. */
+function resetRefundDecision(overlay: Overlay, change: PendingChange): void {
+  const bookingId = findReinstatedBookingId(overlay, change) ?? findPaidBookingId(overlay, change);
+  if (bookingId === null) return;
+  const money = findRecord(overlay, "bookingMoney", bookingId);
+  if (!money?.isRefundDecided) return;
+  overlay.updates.bookingMoney.set(bookingId, { ...money, isRefundDecided: false });
 }
 
-function getChangedFields(change: PendingChange): object {
-  if (change.op === "create") return change.payload;
-  if (change.op === "delete") return { deletedAt: change.createdAt };
-  switch (change.entity) {
-    case "bookings":
-      return getChangedBookingFields(change.payload);
-    case "payments":
-      return { voidedAt: change.createdAt, voidReason: change.payload.reason };
-    case "bookingMoney":
-      return { bookingId: change.recordId, ...change.payload };
-    case "packagePrices":
-      return { packageId: change.recordId, ...change.payload };
-    default:
-      return change.payload;
+function findReinstatedBookingId(overlay: Overlay, change: PendingChange): string | null {
+  if (change.entity !== "bookings" || change.op !== "update") return null;
+  const { status, previousStatus } = change.payload;
+  const isCancelled = findRecord(overlay, "bookings", change.recordId)?.status === "cancelled";
+  const isActivated = previousStatus !== undefined && status !== "cancelled";
+  return isCancelled && isActivated ? change.recordId : null;
+}
+
+/** Returns the id of the booking whose paid amount `change` raises. */
+function findPaidBookingId(overlay: Overlay, change: PendingChange): string | null {
+  if (change.entity !== "payments") return null;
+  const payment = findRecord(overlay, "payments", change.recordId);
+  if (change.op === "create") {
+    return !payment && change.payload.kind !== "refund" ? change.payload.bookingId : null;
   }
-}
-
-function getChangedBookingFields(payload: Schemas["BookingUpdate"]): Partial<Booking> {
-  const { previousStatus, ...fields } = payload;
-  if (previousStatus === undefined) return fields;
-  // An extension names no status, and reinstates an option that has expired.
-  const status = fields.status ?? "option";
-  if (status === "cancelled") return { ...fields, cancellationCause: "manual" };
-  return { ...fields, status, cancellationCause: null, cancellationReason: "" };
+  return payment?.kind === "refund" && payment.voidedAt === null ? payment.bookingId : null;
 }

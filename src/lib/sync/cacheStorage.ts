@@ -5,18 +5,22 @@
 
 import type { KeyValueStorage } from "@/services/types";
 
+import { getMemberPrefix, listKeys, removeKeys } from "./memberStorage";
 import {
   addRecords,
   createEmptyTables,
   EMPTY_TABLES,
   ENTITY_NAMES,
-  type EntityName,
   type RecordLists,
+  type Table,
   type Tables,
 } from "./tables";
 
 /** A cache of another version is pulled again. */
 const CACHE_FORMAT_VERSION = 1;
+
+/** Bounds the text that one storage call holds in memory. */
+const SHARDS_PER_BATCH = 64;
 
 export interface Cache {
   cursor: string | null;
@@ -25,19 +29,21 @@ export interface Cache {
 
 export const EMPTY_CACHE: Cache = { cursor: null, serverTables: EMPTY_TABLES };
 
-const getCachePrefix = (memberId: string): string => `${memberId}/cache/`;
+const getCachePrefix = (memberId: string): string => `${getMemberPrefix(memberId)}cache/`;
 const getCursorKey = (memberId: string): string =>
   `${getCachePrefix(memberId)}v${CACHE_FORMAT_VERSION}/cursor`;
 const getShardPrefix = (memberId: string): string =>
   `${getCachePrefix(memberId)}v${CACHE_FORMAT_VERSION}/shards/`;
 
-/** Returns the first six bits of a UUID, which give 64 shards per entity. */
-function getShardIndex(recordId: string): number {
-  return parseInt(recordId.slice(0, 2), 16) >> 2;
-}
+/** The first two digits of a random UUID give 256 shards of similar size per entity. */
+const getShardName = (recordId: string): string => recordId.slice(0, 2);
 
-async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {
-  return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+function splitIntoBatches<Item>(items: Item[]): Item[][] {
+  const batches: Item[][] = [];
+  for (let index = 0; index < items.length; index += SHARDS_PER_BATCH) {
+    batches.push(items.slice(index, index + SHARDS_PER_BATCH));
+  }
+  return batches;
 }
 
 function parseShard(key: string, json: string | null): RecordLists {
@@ -50,8 +56,11 @@ export async function readCache(storage: KeyValueStorage, memberId: string): Pro
   const cursor = await storage.getItem(getCursorKey(memberId));
   if (cursor === null) return EMPTY_CACHE;
   const serverTables = createEmptyTables();
-  const shards = await storage.multiGet(await listKeys(storage, getShardPrefix(memberId)));
-  for (const [key, json] of shards) addRecords(serverTables, parseShard(key, json));
+  for (const keys of splitIntoBatches(await listKeys(storage, getShardPrefix(memberId)))) {
+    const shards = await storage.multiGet(keys);
+    for (const [key, json] of shards) addRecords(serverTables, parseShard(key, json));
+  }
+  if (serverTables.businesses.size === 0) throw new Error(`cursor=${cursor} has no business`);
   return { cursor, serverTables };
 }
 
@@ -64,28 +73,26 @@ export async function writeCache(
   for (const entity of ENTITY_NAMES) {
     if (updates[entity].size === 0) continue;
     const shards = collectShards(serverTables[entity], updates[entity].keys());
-    await storage.multiSet(
-      [...shards].map(([shardIndex, records]) => [
-        `${getShardPrefix(memberId)}${entity}/${shardIndex}`,
-        JSON.stringify({ [entity]: records }),
-      ]),
-    );
+    for (const batch of splitIntoBatches([...shards])) {
+      await storage.multiSet(
+        batch.map(([shardName, records]) => [
+          `${getShardPrefix(memberId)}${entity}/${shardName}`,
+          JSON.stringify({ [entity]: records }),
+        ]),
+      );
+    }
   }
   await storage.setItem(getCursorKey(memberId), cursor);
 }
 
-function collectShards(
-  table: Tables[EntityName],
-  recordIds: Iterable<string>,
-): Map<number, object[]> {
-  const shards = new Map<number, object[]>();
-  for (const recordId of recordIds) shards.set(getShardIndex(recordId), []);
-  for (const record of table.values()) shards.get(getShardIndex(record.id))?.push(record);
+function collectShards(table: Table, recordIds: Iterable<string>): Map<string, object[]> {
+  const shards = new Map<string, object[]>();
+  for (const recordId of recordIds) shards.set(getShardName(recordId), []);
+  for (const record of table.values()) shards.get(getShardName(record.id))?.push(record);
   return shards;
 }
 
 export async function clearCache(storage: KeyValueStorage, memberId: string): Promise<void> {
   await storage.removeItem(getCursorKey(memberId));
-  const keys = await listKeys(storage, getCachePrefix(memberId));
-  if (keys.length > 0) await storage.multiRemove(keys);
+  await removeKeys(storage, await listKeys(storage, getCachePrefix(memberId)));
 }

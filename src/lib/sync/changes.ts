@@ -56,6 +56,10 @@ export interface DeliveryState {
 /** `id` is sent as the Idempotency-Key. */
 export type PendingChange = Change & DeliveryState & { id: string; createdAt: string };
 
+export function isEmptyUpdate({ op, payload }: Change): boolean {
+  return op === "update" && Object.values(payload).every((value) => value === undefined);
+}
+
 /** Returns the fields of `values` that differ from `initialValues`. */
 export function pickChangedFields<Values extends object>(
   initialValues: NoInfer<{ [Field in keyof Values]: unknown }>,

@@ -1,30 +1,68 @@
 import type { Change, PendingChange } from "./changes";
 
-function listReferencedIds(change: Change): unknown[] {
-  const idFields = Object.entries(change.payload ?? {}).filter(([name]) => name.endsWith("Id"));
-  return [change.recordId, ...idFields.map(([, id]): unknown => id)];
+type Relation = (change: Change, earlierChange: Change) => boolean;
+type Predicate = (change: PendingChange) => boolean;
+
+export function isSameRecord(change: Change, otherChange: Change): boolean {
+  return change.entity === otherChange.entity && change.recordId === otherChange.recordId;
+}
+
+/** Whether `change` edits or references the record that `earlierChange` creates. */
+function isUsingCreatedRecord(change: Change, { op, recordId }: Change): boolean {
+  if (op !== "create") return false;
+  const fields = Object.entries(change.payload ?? {});
+  const hasReference = fields.some(([name, value]) => name.endsWith("Id") && value === recordId);
+  return hasReference || change.recordId === recordId;
+}
+
+/** The server checks a payment against the total that it has when the payment arrives. */
+function isPaymentOfTotal(change: Change, earlierChange: Change): boolean {
+  return (
+    change.entity === "payments" &&
+    change.op === "create" &&
+    earlierChange.entity === "bookingMoney" &&
+    earlierChange.recordId === change.payload.bookingId &&
+    earlierChange.payload.totalAmount !== undefined
+  );
 }
 
 /** Whether `change` may only be sent after the server has accepted `earlierChange`. */
 export function isDependentOn(change: Change, earlierChange: Change): boolean {
-  if (earlierChange.op === "create") {
-    return listReferencedIds(change).includes(earlierChange.recordId);
-  }
-  return change.entity === earlierChange.entity && change.recordId === earlierChange.recordId;
+  return (
+    isSameRecord(change, earlierChange) ||
+    isUsingCreatedRecord(change, earlierChange) ||
+    isPaymentOfTotal(change, earlierChange)
+  );
 }
 
 /** Lists the changes that wait, directly or through others, for one that `isBlocker` matches. */
 export function listDependents(
   queue: readonly PendingChange[],
-  isBlocker: (change: PendingChange) => boolean,
+  isBlocker: Predicate,
 ): PendingChange[] {
-  const blockers: PendingChange[] = [];
-  const dependents: PendingChange[] = [];
+  return listRelatedChanges(queue, isBlocker, isDependentOn);
+}
+
+/** Lists the dependents that would name a missing record without the changes that `isRemoved` matches. */
+export function listOrphans(
+  queue: readonly PendingChange[],
+  isRemoved: Predicate,
+): PendingChange[] {
+  return listRelatedChanges(queue, isRemoved, isUsingCreatedRecord);
+}
+
+function listRelatedChanges(
+  queue: readonly PendingChange[],
+  isRoot: Predicate,
+  isRelated: Relation,
+): PendingChange[] {
+  const ancestors: PendingChange[] = [];
+  const descendants: PendingChange[] = [];
   for (const change of queue) {
     if (change.status === "acknowledged") continue;
-    const isDependent = blockers.some((blocker) => isDependentOn(change, blocker));
-    if (isDependent) dependents.push(change);
-    if (isDependent || isBlocker(change)) blockers.push(change);
+    const isDescendant = ancestors.some((ancestor) => isRelated(change, ancestor));
+    if (isDescendant) descendants.push(change);
+    if (isDescendant || isRoot(change)) ancestors.push(change);
   }
-  return dependents;
+  return descendants;
 }

@@ -1,5 +1,6 @@
-import { type ApiClient, readBody } from "@/lib/api/apiClient";
+import type { ApiClient } from "@/lib/api/apiClient";
 
+import { calculateClockOffsetMs } from "./clockOffset";
 import { addRecords, createEmptyTables, type Tables } from "./tables";
 
 export interface Pull {
@@ -8,6 +9,7 @@ export interface Pull {
   updates: Tables;
   /** Whether `updates` holds everything and replaces the cache. */
   isFullSync: boolean;
+  clockOffsetMs: number;
 }
 
 /** Collects every page before returning, since a booking can arrive a page before its client. */
@@ -20,14 +22,22 @@ export async function pullChanges(
   let cursor = storedCursor ?? "";
   let isFullSync = storedCursor === null;
   for (;;) {
-    const page = await readBody(apiClient.GET("/sync", { params: { query: { cursor } } }));
+    const sentAt = Date.now();
+    const { data: page, response } = await apiClient.GET("/sync", {
+      params: { query: { cursor } },
+    });
+    if (page === undefined) throw new Error(`the page after cursor=${cursor} has no body`);
     if (page.isReset) {
       isFullSync = true;
       for (const table of Object.values(updates)) table.clear();
     }
     addRecords(updates, page.changes);
     cursor = page.cursor;
-    if (!page.hasMore) return { cursor, updates, isFullSync };
+    if (!page.hasMore) {
+      const requestTimes = { sentAt, receivedAt: Date.now() };
+      const clockOffsetMs = calculateClockOffsetMs(response.headers.get("Date"), requestTimes);
+      return { cursor, updates, isFullSync, clockOffsetMs };
+    }
     onProgress(page.progress);
   }
 }

@@ -3,7 +3,7 @@
 import type { RequestFailure } from "@/lib/api/errors";
 
 import type { Change, DeliveryState, PendingChange } from "./changes";
-import { listDependents } from "./dependents";
+import { listDependents, listOrphans } from "./dependents";
 import type { Tables } from "./tables";
 
 export type Queue = readonly PendingChange[];
@@ -58,37 +58,34 @@ export function recordFailure(queue: Queue, change: PendingChange, failure: Requ
   });
 }
 
-function isRejected(queue: Queue, changeId: string): boolean {
-  return queue.some((change) => change.id === changeId && change.status === "rejected");
+/** Lists the changes that the server has not accepted. */
+export function listUnsentChanges(queue: Queue): Queue {
+  return queue.filter((change) => change.status !== "acknowledged");
+}
+
+export function findRejectedChange(queue: Queue, changeId: string): PendingChange | undefined {
+  return queue.find((change) => change.id === changeId && change.status === "rejected");
 }
 
 export function retryChange(queue: Queue, changeId: string): Queue {
-  if (!isRejected(queue, changeId)) return queue;
+  if (!findRejectedChange(queue, changeId)) return queue;
   return updateDeliveryState(queue, changeId, INITIAL_DELIVERY_STATE);
 }
 
-/** Removes a rejected change and its dependents. Any other change may already be on the server. */
-export function discardChange(queue: Queue, changeId: string): Queue {
-  if (!isRejected(queue, changeId)) return queue;
-  const dependents = listDependents(queue, (change) => change.id === changeId);
-  return queue.filter((change) => change.id !== changeId && !dependents.includes(change));
-}
-
 /**
- * Replaces a rejected change with `corrections`. They go to the end of the queue, because they may
- * refer to records created since, and the rejected change's dependents follow them.
+ * Removes a rejected change and the changes that need the record it creates. Its other dependents
+ * are then sent. A change that is not rejected stays, because it may already be on the server.
  */
-export function correctChange(queue: Queue, changeId: string, corrections: Queue): Queue {
-  if (!isRejected(queue, changeId)) return [...queue, ...corrections];
-  const dependents = listDependents(queue, (change) => change.id === changeId);
-  return [...discardChange(queue, changeId), ...corrections, ...dependents];
+export function discardChange(queue: Queue, changeId: string): Queue {
+  if (!findRejectedChange(queue, changeId)) return queue;
+  const orphans = listOrphans(queue, (change) => change.id === changeId);
+  return queue.filter((change) => change.id !== changeId && !orphans.includes(change));
 }
 
 /** Removes the changes whose result is in `serverTables`, after a pull. */
 export function removeSyncedChanges(queue: Queue, serverTables: Tables): Queue {
-  const remainingChanges = queue.filter((change) => {
-    const isCreated = change.op === "create" && serverTables[change.entity].has(change.recordId);
-    return change.status !== "acknowledged" && !isCreated;
-  });
+  const remainingChanges = listUnsentChanges(queue).filter(
+    ({ op, entity, recordId }) => op !== "create" || !serverTables[entity].has(recordId),
+  );
   return remainingChanges.length === queue.length ? queue : remainingChanges;
 }

@@ -1,17 +1,21 @@
 import type { KeyValueStorage } from "@/services/types";
 
+import { getMemberPrefix } from "./memberStorage";
 import type { Queue } from "./queue";
 
 /** A new format needs a migration in `readQueue`: a queue is never discarded. */
 const QUEUE_FORMAT_VERSION = 1;
+
+/** Android writes a value over 2 MB but cannot read it back. The margin is for recorded failures. */
+const MAX_QUEUE_BYTES = 1_200_000;
 
 interface StoredQueue {
   version: number;
   changes: Queue;
 }
 
-function getQueueKey(memberId: string): string {
-  return `${memberId}/queue`;
+export function getQueueKey(memberId: string): string {
+  return `${getMemberPrefix(memberId)}queue`;
 }
 
 function isCurrentFormat(value: unknown): value is StoredQueue {
@@ -27,6 +31,13 @@ export async function readQueue(storage: KeyValueStorage, memberId: string): Pro
     throw new Error(`the stored queue does not have version=${QUEUE_FORMAT_VERSION}`);
   }
   return storedQueue.changes;
+}
+
+export function checkQueueSize(queue: Queue): void {
+  const byteCount = new TextEncoder().encode(JSON.stringify(queue)).length;
+  if (byteCount > MAX_QUEUE_BYTES) {
+    throw new Error(`the queue's byteCount=${byteCount} exceeds ${MAX_QUEUE_BYTES}`);
+  }
 }
 
 export function writeQueue(

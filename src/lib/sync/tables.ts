@@ -7,6 +7,8 @@ export type RecordByEntity = { [Entity in EntityName]: Schemas["SyncChanges"][En
 /** Every record of the business, by entity and id. An unchanged table keeps its identity. */
 export type Tables = { [Entity in EntityName]: ReadonlyMap<string, RecordByEntity[Entity]> };
 
+export type Table = ReadonlyMap<string, RecordByEntity[EntityName]>;
+
 export type MutableTables = { [Entity in EntityName]: Map<string, RecordByEntity[Entity]> };
 
 export type RecordLists = { [Entity in EntityName]?: RecordByEntity[Entity][] };
@@ -44,17 +46,21 @@ export function addRecords(tables: MutableTables, recordLists: RecordLists): voi
   }
 }
 
-/** Returns `tables` with the records of `updates` added, replaced or, if deleted, removed. */
-export function mergeTables(tables: Tables, updates: Tables): Tables {
+/** Returns `table` with the records of `updates` added, replaced or, if deleted, removed. */
+export function mergeTable(table: Table, updates: Table): Table {
+  const mergedTable = new Map(table);
+  for (const record of updates.values()) {
+    if ("deletedAt" in record && record.deletedAt !== null) mergedTable.delete(record.id);
+    else mergedTable.set(record.id, record);
+  }
+  return mergedTable;
+}
+
+export function mergeTables(tables: Tables, updates: Tables, mergeRecords = mergeTable): Tables {
   const mergedTables = { ...tables };
   for (const entity of ENTITY_NAMES) {
     if (updates[entity].size === 0) continue;
-    const table = new Map<string, RecordByEntity[EntityName]>(tables[entity]);
-    for (const record of updates[entity].values()) {
-      if ("deletedAt" in record && record.deletedAt !== null) table.delete(record.id);
-      else table.set(record.id, record);
-    }
-    Object.assign(mergedTables, { [entity]: table });
+    Object.assign(mergedTables, { [entity]: mergeRecords(tables[entity], updates[entity]) });
   }
   return mergedTables;
 }

@@ -1,0 +1,15 @@
+import type { KeyValueStorage } from "@/services/types";
+
+/** Every key of a member's data starts with this prefix, and signing out erases them all. */
+export function getMemberPrefix(memberId: string): string {
+  return `${memberId}/`;
+}
+
+export async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {
+  return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
+export async function removeKeys(storage: KeyValueStorage, keys: string[]): Promise<void> {
+  // AsyncStorage rejects an empty list.
+  if (keys.length > 0) await storage.multiRemove(keys);
+}
