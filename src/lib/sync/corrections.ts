@@ -1,16 +1,25 @@
+/** A form corrects a rejected change together with the later edits of the same record. */
+
 import { type Change, isEmptyUpdate, type PendingChange, pickChangedFields } from "./changes";
 import { isSameRecord, listDependents } from "./dependents";
 import { findRejectedChange, type Queue } from "./queue";
 
-const SLOT_FIELDS = ["hallId", "date", "session"];
+/** A booking's status change is a step of its own, which is not merged into an earlier change. */
+const STATUS_FIELDS = ["status", "previousStatus", "optionExpiresAt", "cancellationReason"];
 
-/** The server takes these fields of a booking only together. */
-const LINKED_FIELDS: Partial<Record<string, string[]>> = {
-  hallId: SLOT_FIELDS,
-  date: SLOT_FIELDS,
-  session: SLOT_FIELDS,
-  status: ["status", "optionExpiresAt", "cancellationReason"],
-};
+/** Returns the change with the values of the later edits of its record, for a form to start from. */
+export function findChangeToCorrect(
+  queue: Queue,
+  changeId: string | undefined,
+): PendingChange | undefined {
+  const rejectedChange = queue.find((change) => change.id === changeId);
+  if (!rejectedChange?.payload || rejectedChange.entity === "payments") return rejectedChange;
+  const laterFields = listDependents(queue, (change) => change === rejectedChange)
+    .filter((change) => isSameRecord(change, rejectedChange))
+    .flatMap(listFields)
+    .filter(([name]) => !STATUS_FIELDS.includes(name));
+  return replaceFields(rejectedChange, [...listFields(rejectedChange), ...laterFields]);
+}
 
 /**
  * Replaces a rejected change with `corrections`, at the end of the queue, because they may refer to
@@ -23,10 +32,10 @@ export function correctChange(queue: Queue, changeId: string, corrections: Queue
 
   const dependents = listDependents(queue, (change) => change === rejectedChange);
   const replacementIndex = corrections.findIndex((change) => isSameRecord(change, rejectedChange));
-  const correctedFields = listCorrectedFields(rejectedChange, corrections[replacementIndex]);
+  const replacedNames = listReplacedFieldNames(rejectedChange, corrections[replacementIndex]);
   const remainingDependents = dependents
     .map((change) =>
-      isSameRecord(change, rejectedChange) ? omitFields(change, correctedFields) : change,
+      isSameRecord(change, rejectedChange) ? omitFields(change, replacedNames) : change,
     )
     .filter((change) => !isEmptyUpdate(change));
   return [
@@ -37,23 +46,32 @@ export function correctChange(queue: Queue, changeId: string, corrections: Queue
   ];
 }
 
-function listCorrectedFields(rejectedChange: Change, replacement: Change | undefined): string[] {
-  const fields = pickChangedFields<object>(
-    rejectedChange.payload ?? {},
-    replacement?.payload ?? {},
+/** Lists the fields that a later edit must not set, because it would undo `replacement`. */
+function listReplacedFieldNames(rejectedChange: Change, replacement: Change | undefined): string[] {
+  const fields = replacement?.payload ?? {};
+  const correctedFields = pickChangedFields<object>(rejectedChange.payload ?? {}, fields);
+  if ("status" in correctedFields) return [...Object.keys(fields), ...STATUS_FIELDS];
+  return Object.keys(fields).filter(
+    (name) => name in correctedFields || !STATUS_FIELDS.includes(name),
   );
-  return Object.keys(fields).flatMap((name) => LINKED_FIELDS[name] ?? [name]);
 }
 
 /** Keeps the change's id, which is safe because a change that waits for another was never sent. */
-function omitFields<QueuedChange extends PendingChange>(
+function omitFields(change: PendingChange, omittedNames: string[]): PendingChange {
+  if (change.op !== "update") return change;
+  const fields = listFields(change).filter(([name]) => !omittedNames.includes(name));
+  const hasTransition = fields.some(([name]) => name === "status" || name === "optionExpiresAt");
+  const keptFields = fields.filter(([name]) => hasTransition || name !== "previousStatus");
+  return replaceFields(change, keptFields);
+}
+
+function listFields(change: Change): [string, unknown][] {
+  return Object.entries(change.payload ?? {});
+}
+
+function replaceFields<QueuedChange extends PendingChange>(
   change: QueuedChange,
-  fieldNames: string[],
+  fields: [string, unknown][],
 ): QueuedChange {
-  if (change.payload === null) return change;
-  const payload = Object.fromEntries(
-    Object.entries(change.payload).filter(([name]) => !fieldNames.includes(name)),
-  );
-  if (!("status" in payload || "optionExpiresAt" in payload)) delete payload.previousStatus;
-  return { ...change, payload };
+  return { ...change, payload: Object.fromEntries(fields) };
 }

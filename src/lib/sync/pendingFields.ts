@@ -8,7 +8,6 @@ import type { EntityName, RecordByEntity } from "./tables";
 /** The values that the server gives to fields that a new record's payload leaves out. */
 const DEFAULT_FIELDS: { [Entity in EntityName]?: Partial<RecordByEntity[Entity]> } = {
   halls: { sessions: ["day", "evening"], archived: false },
-  hallClosures: { hallId: null, sessions: ["day", "evening"], reason: "" },
   clients: { notes: "" },
   bookings: {
     packageId: null,
