@@ -4,7 +4,8 @@ import type {
   NativeStackScreenProps,
 } from "@react-navigation/native-stack";
 
-import type { Booking } from "@/lib/api/types";
+import type { ClientChoice } from "@/app/panel/clients/clientChoice";
+import type { Booking, EventType } from "@/lib/api/types";
 import type { Slot } from "@/lib/availability/slots";
 
 export type DrawerParamList = {
@@ -32,6 +33,14 @@ export interface BookingDefaults extends Partial<
   status?: "option" | "booked";
 }
 
+/** What was typed into the booking form before its slot turned out to be taken. */
+interface WaitlistDraft {
+  client: ClientChoice;
+  eventType: EventType;
+  guestCount: string;
+  notes: string;
+}
+
 /** A form creates a record when its id is absent. A `hallId` of null means all halls. */
 export type PanelParamList = {
   FirstSync: undefined;
@@ -45,7 +54,7 @@ export type PanelParamList = {
   BookingDetail: { bookingId: string };
   CancelBooking: { bookingId: string };
   BookingHistory: { bookingId: string };
-  WaitlistForm: { slot: Slot } & CorrectionParams;
+  WaitlistForm: { slot: Slot; draft?: WaitlistDraft } & CorrectionParams;
 
   ClientDetail: { clientId: string };
   ClientForm: { clientId?: string } & CorrectionParams;
