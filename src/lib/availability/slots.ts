@@ -42,10 +42,7 @@ function findOccupyingBooking(tables: Tables, slot: Slot, now: number): Booking 
   return getBookingsByDate(tables.bookings)
     .get(slot.date)
     ?.find(
-      (booking) =>
-        booking.hallId === slot.hallId &&
-        booking.session === slot.session &&
-        getEffectiveStatus(booking, now) !== "cancelled",
+      (booking) => isSameSlot(booking, slot) && getEffectiveStatus(booking, now) !== "cancelled",
     );
 }
 
@@ -58,5 +55,11 @@ export function isSlotInClosure(
     slot.date <= closure.dateTo &&
     (closure.hallId === null || closure.hallId === slot.hallId) &&
     closure.sessions.includes(slot.session)
+  );
+}
+
+export function isSameSlot(first: Slot, second: Slot): boolean {
+  return (
+    first.hallId === second.hallId && first.date === second.date && first.session === second.session
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 
 import { usePanelNavigation } from "@/app/navigation/routes";
 import { useClientName } from "@/app/panel/clients/useClientName";
+import { BookingAmounts } from "@/app/panel/payments/components/BookingAmounts";
 import { AppText } from "@/components/AppText";
 import { Avatar } from "@/components/Avatar";
 import { Icon } from "@/components/Icon";
@@ -50,6 +51,7 @@ export function SlotBooking({ booking }: { booking: Booking }): ReactNode {
           {t("calendar.day.optionExpiry", { expiry: formatInstant(optionExpiresAt, "dayMonth") })}
         </AppText>
       )}
+      <BookingAmounts booking={booking} />
     </Touchable>
   );
 }
