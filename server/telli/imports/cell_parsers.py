@@ -3,6 +3,7 @@
 import re
 from collections.abc import Callable, Mapping
 from decimal import ROUND_HALF_UP, Decimal
+from functools import lru_cache
 
 from telli import limits
 from telli.imports.cells import Cell, CellError, build_lookup_key, fold_text, format_cell
@@ -80,6 +81,7 @@ def parse_name(cell: Cell) -> str:
 def build_choice_parser(terms: Mapping[ValueT, Term]) -> Callable[[Cell], ValueT]:
     values_by_key = index_terms(terms)
 
+    @lru_cache
     def parse_choice(cell: Cell) -> ValueT:
         key = build_lookup_key(cell)
         if key not in values_by_key:

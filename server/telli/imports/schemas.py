@@ -3,6 +3,7 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from pydantic import Field
+from pydantic.dataclasses import dataclass
 
 from telli.bookings.models import BookingStatus, CancellationCause, EventType
 from telli.halls.models import HallSession
@@ -72,7 +73,9 @@ class ImportRowError(ApiModel):
     conflicting_booking_id: UUID | None = None
 
 
-class ImportValues(ApiModel):
+# A report holds up to 20,000 rows, which take far more memory as models than with slots.
+@dataclass(slots=True, kw_only=True, config=ApiModel.model_config)
+class ImportValues:
     """A row as it is stored, defaults included. An empty or unreadable cell is null."""
 
     date: dt.date | None
@@ -92,7 +95,8 @@ class ImportValues(ApiModel):
     notes: str
 
 
-class ImportRow(ApiModel):
+@dataclass(slots=True, kw_only=True, config=ApiModel.model_config)
+class ImportRow:
     row_number: int = Field(description="As a spreadsheet program shows it, starting at 1")
     outcome: ImportOutcome = Field(
         description="`ready` rows are stored unless it is a dry run. "
