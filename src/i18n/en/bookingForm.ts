@@ -1,1 +1,32 @@
-export const bookingForm = {};
+export const bookingForm = {
+  title: {
+    create: "New booking",
+    edit: "Edit booking",
+    reinstate: "Reinstate booking",
+    correct: "Correct booking",
+  },
+  hall: "Hall",
+  date: "Date",
+  session: "Session",
+  eventType: "Event",
+  guestCount: "Guests",
+  capacity: "of {{capacity}}",
+  package: "Package",
+  noPackage: "Not chosen yet",
+  status: "Status",
+  optionExpiry: "Option held until",
+  optionExpiryHint: "The session is freed when this day ends, unless you confirm.",
+  notes: "Notes",
+  notesPlaceholder: "Ceremony time, seating, special requests…",
+  saveBooking: "Save booking",
+  saveOption: "Save option",
+  bookingSaved: "Booking saved",
+  optionSaved: "Option saved",
+  rejectedMessage: "Nothing you entered is lost. Correct it and save again.",
+  conflict: {
+    option: "This session is on option",
+    booked: "This session is already booked",
+    closed: "The hall is closed for this session",
+    alternatives: "Free on the same day",
+  },
+};

@@ -15,6 +15,12 @@ export function getEffectiveStatus(booking: Booking, now: number): BookingStatus
   return remainingMs !== null && remainingMs <= 0 ? "cancelled" : booking.status;
 }
 
+/** Whether `booking` is a running option or booked, and so can be moved or cancelled. */
+export function isBookingActive(booking: Booking, now: number): boolean {
+  const status = getEffectiveStatus(booking, now);
+  return status === "option" || status === "booked";
+}
+
 export function isOptionExpiring(booking: Booking, now: number): boolean {
   const remainingMs = getOptionRemainingMs(booking, now);
   return remainingMs !== null && remainingMs > 0 && remainingMs <= EXPIRY_WARNING_MS;

@@ -3,12 +3,15 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { usePanelNavigation } from "@/app/navigation/routes";
+import { useClientName } from "@/app/panel/clients/useClientName";
+import { SyncBadge } from "@/app/panel/sync/components/SyncBadge";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { Column, Row } from "@/components/layout";
 import { type ColorName, spacing } from "@/constants/theme";
 import { useNow } from "@/contexts/clock";
 import { useTable } from "@/contexts/store";
+import { useSyncState } from "@/contexts/syncStates";
 import { useFormatters } from "@/contexts/useFormatters";
 import type { Booking } from "@/lib/api/types";
 import { getEffectiveStatus } from "@/lib/bookings/status";
@@ -46,7 +49,8 @@ export function BookingCard({
   const navigation = usePanelNavigation();
   const { formatDate } = useFormatters();
   const status = getEffectiveStatus(booking, useNow());
-  const clientName = useTable("clients").get(booking.clientId)?.name ?? t("common.erasedClient");
+  const clientName = useClientName(booking.clientId);
+  const isSynced = useSyncState(booking.id) === undefined;
   const halls = useTable("halls");
   const eventDetails = joinDetails([
     t(`common.eventType.${booking.eventType}`),
@@ -80,6 +84,11 @@ export function BookingCard({
             {trailing}
           </Row>
           {footer}
+          {!isSynced && (
+            <Row>
+              <SyncBadge recordId={booking.id} />
+            </Row>
+          )}
         </Column>
       </Row>
     </Card>

@@ -1,0 +1,48 @@
+import type { ReactNode } from "react";
+import { useController, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "@/components/AppText";
+import { SelectField } from "@/components/forms/SelectField";
+import { FormTextField } from "@/components/forms/TextField";
+import { Row } from "@/components/layout";
+import { spacing } from "@/constants/theme";
+import { useTable } from "@/contexts/store";
+import { useFormatters } from "@/contexts/useFormatters";
+import { EVENT_TYPES } from "@/lib/bookings/eventTypes";
+
+import type { BookingForm } from "../bookingForm";
+
+export function EventFields({ form: { control } }: { form: BookingForm }): ReactNode {
+  const { t } = useTranslation();
+  const { formatInteger } = useFormatters();
+  const { field: eventType } = useController({ control, name: "eventType" });
+  const hall = useTable("halls").get(useWatch({ control, name: "hallId" }));
+
+  return (
+    <Row align="flex-start" gap={spacing.small}>
+      <SelectField
+        label={t("bookingForm.eventType")}
+        options={EVENT_TYPES.map((value) => ({ value, label: t(`common.eventType.${value}`) }))}
+        value={eventType.value}
+        onChange={eventType.onChange}
+        isFlexible
+      />
+      <FormTextField
+        control={control}
+        name="guestCount"
+        label={t("bookingForm.guestCount")}
+        inputMode="numeric"
+        returnKeyType="done"
+        trailing={
+          hall && (
+            <AppText variant="caption" color="secondaryText">
+              {t("bookingForm.capacity", { capacity: formatInteger(hall.capacity) })}
+            </AppText>
+          )
+        }
+        isFlexible
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,64 @@
+import type { TFunction } from "i18next";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { usePanelNavigation } from "@/app/navigation/routes";
+import { ClientContactRow } from "@/app/panel/clients/components/ClientContactRow";
+import { AppText } from "@/components/AppText";
+import { Card } from "@/components/Card";
+import { Divider } from "@/components/Divider";
+import { Column, Row } from "@/components/layout";
+import { SectionTitle } from "@/components/SectionTitle";
+import { spacing } from "@/constants/theme";
+import { useNow, useToday } from "@/contexts/clock";
+import { useFormatters } from "@/contexts/useFormatters";
+import type { Booking } from "@/lib/api/types";
+import { getEffectiveStatus } from "@/lib/bookings/status";
+import { countDaysBetween } from "@/lib/dates";
+import { joinDetails } from "@/lib/text";
+
+import { STATUS_STYLES } from "../statusStyles";
+
+import { BookingFacts } from "./BookingFacts";
+import { BookingStatusBadge } from "./BookingStatusBadge";
+import { StatusBanner } from "./StatusBanner";
+
+export function BookingSummaryCard({ booking }: { booking: Booking }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = usePanelNavigation();
+  const { formatDate } = useFormatters();
+  const status = getEffectiveStatus(booking, useNow());
+  const dayOffset = countDaysBetween(useToday(), booking.date);
+  const { clientId } = booking;
+  const title = joinDetails([
+    t(`common.eventType.${booking.eventType}`),
+    status !== "cancelled" && describeDayOffset(dayOffset, t),
+  ]);
+
+  return (
+    <Card stripeColor={STATUS_STYLES[status].stripeColor}>
+      <Column gap={spacing.small}>
+        <Row justify="space-between">
+          <SectionTitle title={title} />
+          <BookingStatusBadge booking={booking} />
+        </Row>
+        <AppText role="heading" variant="display">
+          {formatDate(booking.date, "weekdayDate")}
+        </AppText>
+        <BookingFacts booking={booking} />
+      </Column>
+      <StatusBanner booking={booking} />
+      <Divider />
+      <ClientContactRow
+        clientId={clientId}
+        onPress={() => navigation.navigate("ClientDetail", { clientId })}
+      />
+    </Card>
+  );
+}
+
+function describeDayOffset(dayOffset: number, t: TFunction): string {
+  if (dayOffset < 0) return t("bookings.detail.daysAgo", { count: -dayOffset });
+  if (dayOffset === 0) return t("common.today");
+  return dayOffset === 1 ? t("common.tomorrow") : t("bookings.detail.inDays", { count: dayOffset });
+}

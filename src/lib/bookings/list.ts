@@ -1,0 +1,82 @@
+import type { Booking } from "@/lib/api/types";
+import { getBookingsByDate, HALL_SESSIONS } from "@/lib/availability/slots";
+import { getClientSearchText } from "@/lib/clients/clientSearch";
+import { groupBy, memoizeByIdentity } from "@/lib/collections";
+import { getBusinessDate } from "@/lib/dates";
+import { hasAllTerms, parseSearchTerms } from "@/lib/search";
+import type { Tables } from "@/lib/sync/tables";
+
+import { getEffectiveStatus } from "./status";
+
+export const BOOKING_FILTERS = [
+  "all",
+  "upcoming",
+  "option",
+  "booked",
+  "completed",
+  "cancelled",
+] as const;
+
+export type BookingFilter = (typeof BOOKING_FILTERS)[number];
+
+export type BookingsByFilter = Record<BookingFilter, Booking[]>;
+
+export type BookingListRow =
+  | { kind: "month"; key: string; firstDate: string; bookingCount: number }
+  | { kind: "booking"; key: string; booking: Booking };
+
+/** Lists the bookings by date and session. Sorting the distinct dates is the cheaper sort. */
+const listChronologically = memoizeByIdentity((bookings: Tables["bookings"]) => {
+  const bookingsByDate = getBookingsByDate(bookings);
+  return [...bookingsByDate.keys()].sort().flatMap((date) => {
+    const dayBookings = bookingsByDate.get(date) ?? [];
+    return HALL_SESSIONS.flatMap((session) =>
+      dayBookings.filter((booking) => booking.session === session),
+    );
+  });
+});
+
+/** Lists the bookings whose client's name or phone matches `query`, by date and session. */
+export function searchBookings(
+  { bookings, clients }: Pick<Tables, "bookings" | "clients">,
+  query: string,
+): Booking[] {
+  const terms = parseSearchTerms(query);
+  const sortedBookings = listChronologically(bookings);
+  if (terms.length === 0) return sortedBookings;
+  return sortedBookings.filter((booking) => {
+    const client = clients.get(booking.clientId);
+    return client !== undefined && hasAllTerms(getClientSearchText(client), terms);
+  });
+}
+
+/** `bookings` must be chronological. Filters that include past events start with the latest date. */
+export function groupByFilter(bookings: readonly Booking[], now: number): BookingsByFilter {
+  const today = getBusinessDate(now);
+  const bookingsByStatus = groupBy(bookings, (booking) => getEffectiveStatus(booking, now));
+  return {
+    all: [...bookings].reverse(),
+    upcoming: bookings.filter(
+      (booking) => booking.date >= today && getEffectiveStatus(booking, now) !== "cancelled",
+    ),
+    option: bookingsByStatus.get("option") ?? [],
+    booked: bookingsByStatus.get("booked") ?? [],
+    completed: bookingsByStatus.get("completed")?.reverse() ?? [],
+    cancelled: bookingsByStatus.get("cancelled")?.reverse() ?? [],
+  };
+}
+
+/** Puts a header row before each month of the sorted `bookings`. */
+export function buildListRows(bookings: readonly Booking[]): BookingListRow[] {
+  const rows: BookingListRow[] = [];
+  for (const [month, monthBookings] of groupBy(bookings, ({ date }) => date.slice(0, 7))) {
+    rows.push({
+      kind: "month",
+      key: month,
+      firstDate: `${month}-01`,
+      bookingCount: monthBookings.length,
+    });
+    for (const booking of monthBookings) rows.push({ kind: "booking", key: booking.id, booking });
+  }
+  return rows;
+}
