@@ -1,1 +1,17 @@
-export const trial = {};
+export const trial = {
+  title: "Trial",
+  daysLeft_one: "{{count}} day left",
+  daysLeft_other: "{{count}} days left",
+  ended: "Ended",
+  active: "Active",
+  endsAt: "Ends on {{date}}",
+  warningTitle_one: "Your trial ends within a day",
+  warningTitle_other: "Your trial ends in {{count}} days",
+  warningMessage: "Contact support to keep editing.",
+  readOnlyTitle: "Trial ended: Telli is read-only",
+  readOnlyMessage: "Your records are safe. Contact support.",
+  contactSupport: "Contact support",
+  mailSubject: "Telli: {{name}}",
+  mailBody: "Business: {{name}}\r\nBusiness ID: {{id}}\r\n\r\n",
+  addressCopied: "No mail app found. Copied the address: {{email}}",
+};

@@ -1,3 +1,39 @@
 import type { settings as english } from "../en/settings";
 
-export const settings: typeof english = {};
+export const settings: typeof english = {
+  reminders: "Hatırlatmalar",
+  remindersHint: "Etkinlik ve ödeme hatırlatmaları sabah 09:00’da gelir.",
+  staffRemindersHint: "Etkinlik hatırlatmaları sabah 09:00’da gelir.",
+  leadTime: {
+    eventLeadDays: "Yaklaşan etkinlikler",
+    paymentLeadDays: "Ödeme günleri",
+    optionLeadHours: "Süresi dolacak opsiyonlar",
+    question: "Ne zaman hatırlatalım?",
+    sameDay: "Aynı gün",
+    days_one: "{{count}} gün önce",
+    days_other: "{{count}} gün önce",
+    hours_one: "{{count}} saat önce",
+    hours_other: "{{count}} saat önce",
+    saved: "Hatırlatma zamanı kaydedildi",
+  },
+  permission: {
+    title: "Telefon bildirimleri",
+    granted: "Açık",
+    denied: "İzin yok",
+    undetermined: "Kapalı",
+  },
+  business: "İşletme",
+  businessProfile: "İşletme bilgileri",
+  halls: "Salonlar",
+  closures: "Kapalı günler",
+  contractTerms: "Sözleşme şartları",
+  records: "Kayıtlar",
+  import: "Excel’den içe aktar",
+  export: "Excel’e aktar",
+  pendingChanges: "Bekleyen değişiklikler",
+  appearance: "Görünüm",
+  language: "Dil",
+  theme: { title: "Tema", system: "Otomatik", light: "Açık", dark: "Koyu" },
+  account: "Hesap",
+  signOut: "Çıkış yap",
+};

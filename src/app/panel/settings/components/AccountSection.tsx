@@ -1,0 +1,26 @@
+import LifeBuoy from "lucide-react-native/icons/life-buoy";
+import UserRound from "lucide-react-native/icons/user-round";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { usePanelNavigation } from "@/app/navigation/routes";
+import { useContactSupport } from "@/app/panel/trial/useContactSupport";
+import { ListCard } from "@/components/ListCard";
+import { ListRow } from "@/components/ListRow";
+
+export function AccountSection(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = usePanelNavigation();
+  const contactSupport = useContactSupport();
+
+  return (
+    <ListCard>
+      <ListRow
+        icon={UserRound}
+        title={t("settings.account")}
+        onPress={() => navigation.navigate("Account")}
+      />
+      <ListRow icon={LifeBuoy} title={t("trial.contactSupport")} onPress={contactSupport} />
+    </ListCard>
+  );
+}
