@@ -1,6 +1,15 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { PropsWithChildren, ReactNode } from "react";
-import { ScrollView } from "react-native";
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+} from "react";
+import { type LayoutRectangle, ScrollView, useWindowDimensions } from "react-native";
 
 import { radii, sizes, spacing } from "@/constants/theme";
 import { useServices } from "@/contexts/services";
@@ -10,6 +19,8 @@ import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 import { Row } from "./layout";
+
+const RevealChipContext = createContext<((layout: LayoutRectangle) => void) | null>(null);
 
 interface ChipProps {
   label: string;
@@ -24,6 +35,12 @@ export function Chip({ label, isSelected, onPress, icon, role = "radio" }: ChipP
   const styles = useStyles();
   const { haptics } = useServices();
   const color = isSelected ? "onAction" : "text";
+  const revealChip = useContext(RevealChipContext);
+  const [layout, setLayout] = useState<LayoutRectangle | null>(null);
+
+  useEffect(() => {
+    if (isSelected && layout) revealChip?.(layout);
+  }, [isSelected, layout, revealChip]);
 
   function selectChip(): void {
     haptics.playSelection();
@@ -36,6 +53,7 @@ export function Chip({ label, isSelected, onPress, icon, role = "radio" }: ChipP
       aria-label={label}
       aria-checked={isSelected}
       onPress={selectChip}
+      onLayout={(event) => setLayout(event.nativeEvent.layout)}
       style={styles.target}
     >
       <Row gap={6} style={[styles.chip, isSelected && styles.selected]}>
@@ -48,18 +66,36 @@ export function Chip({ label, isSelected, onPress, icon, role = "radio" }: ChipP
   );
 }
 
-/** One line of chips that scrolls to the edges of the screen. */
+/** One line of chips that scrolls to the edges of the screen, and to a newly selected chip. */
 export function ChipScroller({ children }: PropsWithChildren): ReactNode {
   const styles = useStyles();
+  const { width: windowWidth } = useWindowDimensions();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollOffset = useRef(0);
+
+  const revealChip = useCallback(
+    ({ x, width }: LayoutRectangle) => {
+      const isVisible =
+        x >= scrollOffset.current &&
+        x + width <= scrollOffset.current + windowWidth - spacing.section;
+      if (!isVisible) scrollViewRef.current?.scrollTo({ x: x - (windowWidth - width) / 2 });
+    },
+    [windowWidth],
+  );
+
   return (
     <ScrollView
+      ref={scrollViewRef}
+      onScroll={(event) => {
+        scrollOffset.current = event.nativeEvent.contentOffset.x;
+      }}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
       contentContainerStyle={styles.scrollerContent}
     >
-      {children}
+      <RevealChipContext value={revealChip}>{children}</RevealChipContext>
     </ScrollView>
   );
 }
