@@ -27,7 +27,6 @@ export const clients = {
   },
   detail: {
     title: "Client",
-    addPhone: "Add phone number",
     sendOffer: "Send offer",
     newBooking: "New booking",
     bookings: "Bookings",
@@ -58,5 +57,6 @@ export const clients = {
     done: "Personal data erased",
     unsyncedTitle: "This client has changes that aren’t synced",
     unsyncedMessage: "Send or discard them first, so that no details come back afterwards.",
+    showUnsynced: "Show these changes",
   },
 };

@@ -1,1 +1,29 @@
-export const closures = {};
+export const closures = {
+  title: "Closed days",
+  add: "Close days",
+  emptyTitle: "No closed days",
+  emptyMessage: "Days closed for repairs, Ramadan or a holiday are listed here.",
+  past: "Past",
+  dayCount_one: "{{count, number}} day",
+  dayCount_other: "{{count, number}} days",
+  onlySession: { day: "Daytime only", evening: "Evening only" },
+  reasons: { repairs: "Repairs", ramadan: "Ramadan", holiday: "Holiday", offSeason: "Off season" },
+  form: {
+    hall: "Hall",
+    dateFrom: "First day",
+    dateTo: "Last day",
+    sessions: "Closed sessions",
+    hint: "These can’t be booked and aren’t shared as free.",
+    reason: "Reason",
+    reasonPlaceholder: "Type or choose a reason",
+    blockedAdvice: "Choose other days, or first move or cancel what is booked.",
+    save: "Close these days",
+    saved: "Closed for bookings",
+  },
+  reopening: {
+    action: "Reopen",
+    title: "Reopen these days?",
+    confirm: "Open for bookings",
+    done: "Open for bookings again",
+  },
+};

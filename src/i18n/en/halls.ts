@@ -11,4 +11,15 @@ export const halls = {
   sessions: "Sessions",
   save: "Save hall",
   saved: "Hall saved",
+  capacityHint: "The most guests that a booking here can have.",
+  archivedHint: "An archived hall can’t be booked. Its past bookings are kept.",
+  limitAdvice: "Archive a hall that you no longer use first.",
+  blocking: {
+    title_one: "{{count, number}} booking is in the way",
+    title_other: "{{count, number}} bookings are in the way",
+    more_one: "and {{count, number}} more",
+    more_other: "and {{count, number}} more",
+    archiveAdvice: "To archive this hall, first move or cancel its upcoming bookings.",
+    sessionAdvice: "To remove a session, first move or cancel its upcoming bookings.",
+  },
 };

@@ -7,7 +7,6 @@ export const waitlist = {
   openCalendar: "Open the calendar",
   freed: "Now free",
   waiting: "Still waiting",
-  position: "No. {{position}} in line",
   book: "Book",
   bookClient: "Book {{name}}",
   hold: "Hold option",

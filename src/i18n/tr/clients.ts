@@ -29,7 +29,6 @@ export const clients: typeof english = {
   },
   detail: {
     title: "Müşteri",
-    addPhone: "Telefon ekle",
     sendOffer: "Teklif gönder",
     newBooking: "Yeni rezervasyon",
     bookings: "Rezervasyonlar",
@@ -61,5 +60,6 @@ export const clients: typeof english = {
     done: "Kişisel veriler silindi",
     unsyncedTitle: "Bu müşterinin gönderilmemiş değişiklikleri var",
     unsyncedMessage: "Bilgilerin sonradan geri gelmemesi için önce bunları gönderin ya da silin.",
+    showUnsynced: "Değişiklikleri göster",
   },
 };

@@ -9,7 +9,6 @@ export const waitlist: typeof english = {
   openCalendar: "Takvimi aç",
   freed: "Boşalan seanslar",
   waiting: "Bekleyenler",
-  position: "{{position}}. sırada",
   book: "Rezerve et",
   bookClient: "Rezerve et: {{name}}",
   hold: "Opsiyon ver",

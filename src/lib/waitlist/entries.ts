@@ -31,7 +31,7 @@ export function getWaitlist(
   const key = buildWaitlistKey(slot);
   const slotState = getSlotState(tables, slot, now);
   // The server deletes the holder's entry, but only once their booking has been synced.
-  const holderId = "booking" in slotState ? slotState.booking.clientId : null;
+  const holderId = getHolderId(slotState);
   const entries = (getEntriesByKey(tables.waitlistEntries).get(key) ?? [])
     .filter((entry) => entry.clientId !== holderId)
     .sort((first, second) => Date.parse(first.createdAt) - Date.parse(second.createdAt));
@@ -49,4 +49,27 @@ export function listWaitlists(tables: Tables, now: number): Waitlist[] {
     ...waitlists.filter(({ slotState }) => slotState.status === "free"),
     ...waitlists.filter(({ slotState }) => slotState.status !== "free"),
   ];
+}
+
+/** Lists the waitlists that a client is on, each with that client's entries only. */
+export function listClientWaitlists(tables: Tables, clientId: string, now: number): Waitlist[] {
+  return listWaitlists(tables, now)
+    .map((waitlist) => ({
+      ...waitlist,
+      entries: waitlist.entries.filter((entry) => entry.clientId === clientId),
+    }))
+    .filter(({ entries }) => entries.length > 0);
+}
+
+/** Returns why a client cannot join `waitlist`, or null if they can. */
+export function findEntryConflict(
+  { slotState, entries }: Waitlist,
+  clientId: string,
+): "alreadyHolding" | "alreadyWaiting" | null {
+  if (getHolderId(slotState) === clientId) return "alreadyHolding";
+  return entries.some((entry) => entry.clientId === clientId) ? "alreadyWaiting" : null;
+}
+
+function getHolderId(slotState: SlotState): string | null {
+  return "booking" in slotState ? slotState.booking.clientId : null;
 }

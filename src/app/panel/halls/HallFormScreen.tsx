@@ -1,45 +1,60 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type ReactNode, useState } from "react";
-import { Controller, useForm } from "react-hook-form";
+import CircleAlert from "lucide-react-native/icons/circle-alert";
+import type { ReactNode } from "react";
+import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import type { PanelScreenProps } from "@/app/navigation/routes";
+import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
-import { Card } from "@/components/Card";
-import { SessionsField } from "@/components/forms/SessionsField";
-import { FormTextField } from "@/components/forms/TextField";
+import { RejectionBanner } from "@/components/forms/RejectionBanner";
+import { useRejectedFieldErrors } from "@/components/forms/useRejectedFieldErrors";
 import { useSaveForm } from "@/components/forms/useSaveForm";
 import { Screen } from "@/components/screen/Screen";
 import { ScreenScroll } from "@/components/screen/ScreenScroll";
-import { useServices } from "@/contexts/services";
+import { MAX_HALL_COUNT } from "@/constants/limits";
+import { useNow } from "@/contexts/clock";
 import { useTable } from "@/contexts/store";
+import { useEditedRecord } from "@/contexts/useEditedRecord";
 import { useRejectedChange } from "@/contexts/useRejectedChange";
-import { type Change, pickChangedFields } from "@/lib/sync/changes";
+import { listBookingsInRemovedSessions } from "@/lib/closures/blockingBookings";
+import { listActiveHalls } from "@/lib/halls";
 
-import { buildHallFormInput, type HallFormOutput, hallFormSchema } from "./hallForm";
+import { BlockingBookings } from "./components/BlockingBookings";
+import { HallFields } from "./components/HallFields";
+import {
+  buildHallChanges,
+  buildHallFormInput,
+  type HallEditorOutput,
+  hallEditorSchema,
+} from "./hallForm";
 
 export function HallFormScreen({ route, navigation }: PanelScreenProps<"HallForm">): ReactNode {
   const { t } = useTranslation();
-  const { device } = useServices();
-  const { rejectedChangeId } = route.params;
+  const { hallId, rejectedChangeId } = route.params;
+  const halls = useTable("halls");
   const rejectedChange = useRejectedChange(rejectedChangeId);
   const rejectedFields = rejectedChange?.entity === "halls" ? rejectedChange.payload : {};
-  const [recordId] = useState(
-    () => rejectedChange?.recordId ?? route.params.hallId ?? device.generateId(),
-  );
-  // Kept from when the form opened, so that another phone's change is not sent back as an edit.
-  const [initialHall] = useState(useTable("halls").get(recordId));
-  const { control, formState, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(hallFormSchema),
-    defaultValues: buildHallFormInput({ ...initialHall, ...rejectedFields }),
+  const { recordId, initialRecord, isNew } = useEditedRecord(halls, hallId, rejectedChange);
+  const initialFields = { archived: false, ...initialRecord, ...rejectedFields };
+  const form = useForm({
+    resolver: zodResolver(hallEditorSchema),
+    defaultValues: { ...buildHallFormInput(initialFields), archived: initialFields.archived },
+    errors: useRejectedFieldErrors(rejectedChange),
   });
-  const saveForm = useSaveForm(formState.isDirty);
+  const saveForm = useSaveForm(form.formState.isDirty);
 
-  async function saveHall(values: HallFormOutput): Promise<void> {
-    const change: Change = initialHall
-      ? { entity: "halls", op: "update", recordId, payload: pickChangedFields(initialHall, values) }
-      : { entity: "halls", op: "create", recordId, payload: values };
-    const isSaved = await saveForm([change], {
+  const [sessions, archived] = useWatch({ control: form.control, name: ["sessions", "archived"] });
+  const blockingBookings = listBookingsInRemovedSessions(
+    useTable("bookings"),
+    { id: recordId, sessions, archived },
+    useNow(),
+  );
+  const otherHalls = listActiveHalls(halls).filter((hall) => hall.id !== recordId);
+  const isOverLimit = !archived && otherHalls.length >= MAX_HALL_COUNT;
+
+  async function saveHall(values: HallEditorOutput): Promise<void> {
+    const isSaved = await saveForm(buildHallChanges(recordId, initialRecord, values), {
       successMessage: t("halls.saved"),
       rejectedChangeId,
     });
@@ -48,40 +63,33 @@ export function HallFormScreen({ route, navigation }: PanelScreenProps<"HallForm
 
   return (
     <Screen
-      title={t(initialHall ? "halls.editTitle" : "halls.newTitle")}
+      title={t(isNew ? "halls.newTitle" : "halls.editTitle")}
       leadingButton="close"
-      footer={<Button label={t("halls.save")} isFlexible onPress={handleSubmit(saveHall)} />}
+      footer={
+        <Button
+          label={t("halls.save")}
+          isFlexible
+          isDisabled={isOverLimit || blockingBookings.length > 0}
+          onPress={form.handleSubmit(saveHall)}
+        />
+      }
     >
       <ScreenScroll>
-        <Card>
-          <FormTextField
-            control={control}
-            name="name"
-            label={t("halls.name")}
-            autoCapitalize="words"
-            returnKeyType="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => setFocus("capacity")}
+        {isOverLimit ? (
+          <Banner
+            tone="danger"
+            icon={CircleAlert}
+            title={t("errors.request.hall_limit_reached")}
+            message={t("halls.limitAdvice")}
           />
-          <FormTextField
-            control={control}
-            name="capacity"
-            label={t("halls.capacity")}
-            inputMode="numeric"
-          />
-          <Controller
-            control={control}
-            name="sessions"
-            render={({ field, fieldState }) => (
-              <SessionsField
-                label={t("halls.sessions")}
-                value={field.value}
-                onChange={field.onChange}
-                error={fieldState.error?.message}
-              />
-            )}
-          />
-        </Card>
+        ) : (
+          <RejectionBanner change={rejectedChange} />
+        )}
+        <HallFields form={form} canArchive={!isNew} />
+        <BlockingBookings
+          bookings={blockingBookings}
+          advice={t(archived ? "halls.blocking.archiveAdvice" : "halls.blocking.sessionAdvice")}
+        />
       </ScreenScroll>
     </Screen>
   );

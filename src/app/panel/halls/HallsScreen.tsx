@@ -4,7 +4,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { PanelScreenProps } from "@/app/navigation/routes";
+import { SyncBanner } from "@/app/panel/sync/components/SyncBanner";
+import { TrialBanner } from "@/app/panel/trial/components/TrialBanner";
 import { Button } from "@/components/Button";
+import { SectionTitle } from "@/components/SectionTitle";
+import { Column } from "@/components/layout";
 import { Screen } from "@/components/screen/Screen";
 import { ScreenList } from "@/components/screen/ScreenList";
 import { SyncRefreshControl } from "@/components/screen/SyncRefreshControl";
@@ -28,6 +32,12 @@ export function HallsScreen({ navigation }: PanelScreenProps<"Halls">): ReactNod
   return (
     <Screen
       title={t("halls.title")}
+      toolbar={
+        <>
+          <TrialBanner />
+          <SyncBanner />
+        </>
+      }
       footer={
         canManageBusiness && (
           <Button label={t("halls.add")} icon={Plus} isFlexible onPress={() => openForm()} />
@@ -37,7 +47,13 @@ export function HallsScreen({ navigation }: PanelScreenProps<"Halls">): ReactNod
       <ScreenList
         data={[...listActiveHalls(halls), ...archivedHalls]}
         renderItem={({ item: hall }) => (
-          <HallCard hall={hall} onPress={canManageBusiness ? () => openForm(hall.id) : undefined} />
+          <Column>
+            {hall === archivedHalls[0] && <SectionTitle title={t("halls.archived")} isInset />}
+            <HallCard
+              hall={hall}
+              onPress={canManageBusiness ? () => openForm(hall.id) : undefined}
+            />
+          </Column>
         )}
         refreshControl={<SyncRefreshControl />}
         ListEmptyComponent={

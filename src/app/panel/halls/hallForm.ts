@@ -3,6 +3,7 @@ import { z } from "zod";
 import { MAX_CAPACITY } from "@/constants/limits";
 import type { Hall } from "@/lib/api/types";
 import { HALL_SESSIONS } from "@/lib/availability/slots";
+import { type Change, pickChangedFields } from "@/lib/sync/changes";
 import { buildCountSchema, buildErrorOption, nameSchema } from "@/lib/validation";
 
 export const hallFormSchema = z.object({
@@ -11,8 +12,12 @@ export const hallFormSchema = z.object({
   sessions: z.array(z.enum(HALL_SESSIONS)).min(1, buildErrorOption("too_few", 1)),
 });
 
+export const hallEditorSchema = hallFormSchema.extend({ archived: z.boolean() });
+
 export type HallFormInput = z.input<typeof hallFormSchema>;
 export type HallFormOutput = z.output<typeof hallFormSchema>;
+export type HallEditorInput = z.input<typeof hallEditorSchema>;
+export type HallEditorOutput = z.output<typeof hallEditorSchema>;
 
 export function buildHallFormInput(hall: Partial<Hall>): HallFormInput {
   return {
@@ -20,4 +25,18 @@ export function buildHallFormInput(hall: Partial<Hall>): HallFormInput {
     capacity: hall.capacity?.toString() ?? "",
     sessions: hall.sessions ?? [...HALL_SESSIONS],
   };
+}
+
+export function buildHallChanges(
+  recordId: string,
+  initialHall: Hall | undefined,
+  values: HallEditorOutput,
+): Change[] {
+  if (!initialHall) {
+    const { name, capacity, sessions } = values;
+    return [{ entity: "halls", op: "create", recordId, payload: { name, capacity, sessions } }];
+  }
+  const payload = pickChangedFields(initialHall, values);
+  if (Object.keys(payload).length === 0) return [];
+  return [{ entity: "halls", op: "update", recordId, payload }];
 }

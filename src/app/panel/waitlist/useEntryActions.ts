@@ -1,4 +1,5 @@
 import Check from "lucide-react-native/icons/check";
+import Contact from "lucide-react-native/icons/contact";
 import Hourglass from "lucide-react-native/icons/hourglass";
 import UserMinus from "lucide-react-native/icons/user-minus";
 import { useTranslation } from "react-i18next";
@@ -16,7 +17,7 @@ import type { WaitlistEntry } from "@/lib/api/types";
 export interface EntryOptions {
   entry: WaitlistEntry;
   isSlotFree: boolean;
-  /** A sheet route is replaced by the form that it opens. */
+  /** A sheet route is replaced by the screen that it opens. */
   isInSheet?: boolean;
 }
 
@@ -44,6 +45,11 @@ export function useEntryActions({ entry, isSlotFree, isInSheet }: EntryOptions):
     else navigation.navigate("BookingForm", { defaults });
   }
 
+  function openClient(): void {
+    if (isInSheet) navigation.replace("ClientDetail", { clientId: entry.clientId });
+    else navigation.navigate("ClientDetail", { clientId: entry.clientId });
+  }
+
   async function removeEntry(): Promise<void> {
     const isConfirmed = await confirm({
       title: t("waitlist.removal.title"),
@@ -59,7 +65,10 @@ export function useEntryActions({ entry, isSlotFree, isInSheet }: EntryOptions):
   }
 
   function openMenu(): void {
-    const actions: MenuAction[] = [...contactActions];
+    const actions: MenuAction[] = [
+      ...contactActions,
+      { icon: Contact, title: t("waitlist.openClient"), onPress: openClient },
+    ];
     if (canBook) {
       actions.push(
         { icon: Hourglass, title: t("waitlist.hold"), onPress: () => openBookingForm("option") },

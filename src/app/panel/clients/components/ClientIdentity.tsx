@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/AppText";
@@ -7,7 +7,10 @@ import type { Client } from "@/lib/api/types";
 import { formatPhone } from "@/lib/phones";
 
 /** A client's name above their phone, filling a row. `client` is undefined once erased. */
-export function ClientIdentity({ client }: { client: Client | undefined }): ReactNode {
+export function ClientIdentity({
+  client,
+  children,
+}: PropsWithChildren<{ client: Client | undefined }>): ReactNode {
   const { t } = useTranslation();
   return (
     <Column gap={0} isFlexible>
@@ -19,6 +22,7 @@ export function ClientIdentity({ client }: { client: Client | undefined }): Reac
           {client.phone === null ? t("clients.noPhone") : formatPhone(client.phone)}
         </AppText>
       )}
+      {children}
     </Column>
   );
 }

@@ -1,8 +1,10 @@
+import Archive from "lucide-react-native/icons/archive";
 import Landmark from "lucide-react-native/icons/landmark";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Badge } from "@/components/Badge";
+import { SyncBadge } from "@/app/panel/sync/components/SyncBadge";
+import { IconAvatar } from "@/components/Avatar";
 import { ListCard } from "@/components/ListCard";
 import { ListRow } from "@/components/ListRow";
 import type { Hall } from "@/lib/api/types";
@@ -14,10 +16,16 @@ export function HallCard({ hall, onPress }: { hall: Hall; onPress?: () => void }
   return (
     <ListCard>
       <ListRow
-        icon={Landmark}
+        leading={
+          hall.archived ? (
+            <IconAvatar icon={Archive} tone="neutral" />
+          ) : (
+            <IconAvatar icon={Landmark} />
+          )
+        }
         title={hall.name}
         subtitle={joinDetails([t("common.guestCount", { count: hall.capacity }), ...sessionNames])}
-        trailing={hall.archived && <Badge tone="neutral" label={t("halls.archived")} />}
+        trailing={<SyncBadge recordId={hall.id} />}
         onPress={onPress}
       />
     </ListCard>

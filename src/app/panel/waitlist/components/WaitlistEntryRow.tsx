@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useClientName } from "@/app/panel/clients/useClientName";
+import { SyncBadge } from "@/app/panel/sync/components/SyncBadge";
 import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
 import { TextButton } from "@/components/TextButton";
@@ -14,7 +15,7 @@ import { type EntryOptions, useEntryActions } from "../useEntryActions";
 
 export function WaitlistEntryRow(options: EntryOptions): ReactNode {
   const { t } = useTranslation();
-  const { clientId, eventType, guestCount, notes } = options.entry;
+  const { id, clientId, eventType, guestCount, notes } = options.entry;
   const name = useClientName(clientId);
   const { canBook, openBookingForm, openMenu } = useEntryActions(options);
 
@@ -31,6 +32,9 @@ export function WaitlistEntryRow(options: EntryOptions): ReactNode {
             notes,
           ])}
         </AppText>
+        <Row>
+          <SyncBadge recordId={id} />
+        </Row>
       </Column>
       {canBook && (
         <TextButton

@@ -1,0 +1,51 @@
+import CalendarX from "lucide-react-native/icons/calendar-x";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { BookingCard } from "@/app/panel/bookings/components/BookingCard";
+import { AppText } from "@/components/AppText";
+import { Banner } from "@/components/Banner";
+import { ScrollIntoView } from "@/components/ScrollIntoView";
+import type { Booking } from "@/lib/api/types";
+
+import { useSlotDetails } from "../useSlotDetails";
+
+const MAX_VISIBLE_COUNT = 20;
+
+interface BlockingBookingsProps {
+  bookings: readonly Booking[];
+  /** What the user can do about them. */
+  advice: string;
+}
+
+/** Lists the bookings that keep a form from being saved. Renders nothing if there are none. */
+export function BlockingBookings({ bookings, advice }: BlockingBookingsProps): ReactNode {
+  const { t } = useTranslation();
+  const hiddenCount = bookings.length - MAX_VISIBLE_COUNT;
+  if (bookings.length === 0) return null;
+
+  return (
+    <>
+      <ScrollIntoView>
+        <Banner
+          tone="danger"
+          icon={CalendarX}
+          title={t("halls.blocking.title", { count: bookings.length })}
+          message={advice}
+        />
+      </ScrollIntoView>
+      {bookings.slice(0, MAX_VISIBLE_COUNT).map((booking) => (
+        <BlockingBookingCard key={booking.id} booking={booking} />
+      ))}
+      {hiddenCount > 0 && (
+        <AppText variant="label" color="secondaryText" align="center">
+          {t("halls.blocking.more", { count: hiddenCount })}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+function BlockingBookingCard({ booking }: { booking: Booking }): ReactNode {
+  return <BookingCard booking={booking} date={booking.date} details={useSlotDetails(booking)} />;
+}

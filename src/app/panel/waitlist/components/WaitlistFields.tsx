@@ -1,0 +1,62 @@
+import type { ReactNode } from "react";
+import { type Control, useController } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { ClientPicker } from "@/app/panel/clients/components/ClientPicker";
+import { AppText } from "@/components/AppText";
+import { Card } from "@/components/Card";
+import { SelectField } from "@/components/forms/SelectField";
+import { FormTextField } from "@/components/forms/TextField";
+import { Row } from "@/components/layout";
+import { spacing } from "@/constants/theme";
+import { EVENT_TYPES } from "@/lib/bookings/eventTypes";
+
+import type { WaitlistFormInput, WaitlistFormOutput } from "../waitlistForm";
+
+interface WaitlistFieldsProps {
+  control: Control<WaitlistFormInput, unknown, WaitlistFormOutput>;
+}
+
+export function WaitlistFields({ control }: WaitlistFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const client = useController({ control, name: "client" });
+  const eventType = useController({ control, name: "eventType" });
+  return (
+    <>
+      <ClientPicker
+        value={client.field.value}
+        onChange={client.field.onChange}
+        isInvalid={client.fieldState.invalid}
+      />
+      <Card>
+        <Row gap={spacing.small} align="flex-start">
+          <SelectField
+            label={t("waitlist.form.eventType")}
+            options={EVENT_TYPES.map((value) => ({ value, label: t(`common.eventType.${value}`) }))}
+            value={eventType.field.value}
+            onChange={eventType.field.onChange}
+            isFlexible
+          />
+          <FormTextField
+            control={control}
+            name="guestCount"
+            label={t("waitlist.form.guestCount")}
+            placeholder={t("waitlist.form.optional")}
+            inputMode="numeric"
+            isFlexible
+          />
+        </Row>
+        <FormTextField
+          control={control}
+          name="notes"
+          label={t("waitlist.form.notes")}
+          placeholder={t("waitlist.form.notesPlaceholder")}
+          multiline
+        />
+      </Card>
+      <AppText variant="caption" color="secondaryText" align="center">
+        {t("waitlist.form.hint")}
+      </AppText>
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { z } from "zod";
+
+import {
+  buildClientChoice,
+  type ClientChoice,
+  clientChoiceSchema,
+} from "@/app/panel/clients/clientChoice";
+import type { EventType, WaitlistEntry } from "@/lib/api/types";
+import { EVENT_TYPES } from "@/lib/bookings/eventTypes";
+import { buildCountSchema, notesSchema } from "@/lib/validation";
+
+export interface WaitlistFormInput {
+  client: ClientChoice;
+  eventType: EventType;
+  guestCount: string;
+  notes: string;
+}
+
+export interface WaitlistFormOutput extends Omit<WaitlistFormInput, "guestCount"> {
+  guestCount: number | null;
+}
+
+export function buildWaitlistFormSchema(
+  capacity: number,
+): z.ZodType<WaitlistFormOutput, WaitlistFormInput> {
+  return z.object({
+    client: clientChoiceSchema,
+    eventType: z.enum(EVENT_TYPES),
+    guestCount: z
+      .string()
+      .transform((text) => text.trim() || null)
+      .pipe(buildCountSchema(capacity).nullable()),
+    notes: notesSchema,
+  });
+}
+
+export function buildWaitlistFormInput(entry: Partial<WaitlistEntry> | null): WaitlistFormInput {
+  return {
+    client: buildClientChoice(entry?.clientId),
+    eventType: entry?.eventType ?? "wedding",
+    guestCount: entry?.guestCount?.toString() ?? "",
+    notes: entry?.notes ?? "",
+  };
+}
