@@ -1,19 +1,19 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query, UploadFile
+from fastapi import APIRouter, Query
 
 from telli.auth.access import Owner
 from telli.imports import service
 from telli.imports.schemas import ImportReport
-from telli.limits import MAX_UPLOAD_BYTES
+from telli.uploaded_files import MAX_UPLOAD_BODY_BYTES, UploadedFile
 
 router = APIRouter(prefix="/imports", tags=["imports"])
 
 
-@router.post("", max_body_size=MAX_UPLOAD_BYTES)
+@router.post("", max_body_size=MAX_UPLOAD_BODY_BYTES)
 def import_bookings(
     caller: Owner,
-    file: UploadFile,
+    file: UploadedFile,
     is_dry_run: Annotated[bool, Query(alias="dryRun")] = False,
     sheet_name: Annotated[str | None, Query(alias="sheetName")] = None,
 ) -> ImportReport:
