@@ -4,7 +4,7 @@ import type { KeyValueStorage } from "@/services/types";
 
 import { applyPendingChanges } from "./applyPendingChanges";
 import { type Cache, clearCache, EMPTY_CACHE, readCache, writeCache } from "./cacheStorage";
-import { getMemberPrefix, listKeys, removeKeys } from "./memberStorage";
+import { getMemberPrefix, listKeys } from "./memberStorage";
 import type { Pull } from "./pullChanges";
 import { type Queue, removeSyncedChanges } from "./queue";
 import { getQueueKey, readQueue, writeQueue } from "./queueStorage";
@@ -75,8 +75,7 @@ export class LocalStore {
       await clearCache(this.storage, this.memberId);
       const keys = await listKeys(this.storage, getMemberPrefix(this.memberId));
       const keptKey = shouldKeepQueue ? getQueueKey(this.memberId) : null;
-      const erasedKeys = keys.filter((key) => key !== keptKey);
-      await removeKeys(this.storage, erasedKeys);
+      await this.storage.multiRemove(keys.filter((key) => key !== keptKey));
     });
   }
 

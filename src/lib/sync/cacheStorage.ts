@@ -5,7 +5,7 @@
 
 import type { KeyValueStorage } from "@/services/types";
 
-import { getMemberPrefix, listKeys, removeKeys } from "./memberStorage";
+import { getMemberPrefix, listKeys } from "./memberStorage";
 import {
   addRecords,
   createEmptyTables,
@@ -94,5 +94,5 @@ function collectShards(table: Table, recordIds: Iterable<string>): Map<string, o
 
 export async function clearCache(storage: KeyValueStorage, memberId: string): Promise<void> {
   await storage.removeItem(getCursorKey(memberId));
-  await removeKeys(storage, await listKeys(storage, getCachePrefix(memberId)));
+  await storage.multiRemove(await listKeys(storage, getCachePrefix(memberId)));
 }

@@ -8,8 +8,3 @@ export function getMemberPrefix(memberId: string): string {
 export async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {
   return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
-
-export async function removeKeys(storage: KeyValueStorage, keys: string[]): Promise<void> {
-  // AsyncStorage rejects an empty list.
-  if (keys.length > 0) await storage.multiRemove(keys);
-}
