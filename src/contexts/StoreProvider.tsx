@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 import { SyncEngine } from "@/lib/sync/SyncEngine";
 
 import { useAuth } from "./auth";
+import { ClockProvider } from "./clock";
 import { useServices } from "./services";
 import { SyncEngineContext } from "./store";
 
@@ -28,6 +29,7 @@ export function StoreProvider({ memberId, token, children }: StoreProviderProps)
       }),
   );
   const isLoaded = useStore(syncEngine.localStore.state, (state) => state.isLoaded);
+  const clockOffsetMs = useStore(syncEngine.syncLoop.status, (status) => status.clockOffsetMs);
 
   useEffect(() => (isLoaded ? syncEngine.startSyncing() : undefined), [syncEngine, isLoaded]);
 
@@ -43,5 +45,9 @@ export function StoreProvider({ memberId, token, children }: StoreProviderProps)
     return () => subscription.remove();
   }, [syncEngine, refreshAccount]);
 
-  return <SyncEngineContext value={syncEngine}>{children}</SyncEngineContext>;
+  return (
+    <SyncEngineContext value={syncEngine}>
+      <ClockProvider offsetMs={clockOffsetMs}>{children}</ClockProvider>
+    </SyncEngineContext>
+  );
 }
