@@ -33,10 +33,12 @@ export const notifications = {
   showMore: "Show more",
   permission: {
     question: "Get reminders on this phone?",
-    reason:
-      "Telli tells you before an event, a payment day or the end of an option, even when the app is closed.",
-    staffReason:
-      "Telli tells you before an event or the end of an option, even when the app is closed.",
+    reason: {
+      owner:
+        "Telli tells you before an event, a payment day or the end of an option, even when the app is closed.",
+      staff:
+        "Telli tells you before an event or the end of an option, even when the app is closed.",
+    },
     turnOn: "Turn on notifications",
     notNow: "Not now",
     offMessage: "Until then, reminders appear only on the Calendar.",

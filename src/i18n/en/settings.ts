@@ -1,7 +1,9 @@
 export const settings = {
   reminders: "Reminders",
-  remindersHint: "Event and payment reminders arrive at 09:00.",
-  staffRemindersHint: "Event reminders arrive at 09:00.",
+  remindersHint: {
+    owner: "Event and payment reminders arrive at 09:00.",
+    staff: "Event reminders arrive at 09:00.",
+  },
   leadTime: {
     eventLeadDays: "Upcoming events",
     paymentLeadDays: "Payment days",

@@ -35,10 +35,12 @@ export const notifications: typeof english = {
   showMore: "Daha fazla göster",
   permission: {
     question: "Bu telefona hatırlatma gelsin mi?",
-    reason:
-      "Telli; etkinlikleri, ödeme günlerini ve bitecek opsiyonları uygulama kapalıyken de önceden haber verir.",
-    staffReason:
-      "Telli, etkinlikleri ve bitecek opsiyonları uygulama kapalıyken de önceden haber verir.",
+    reason: {
+      owner:
+        "Telli; etkinlikleri, ödeme günlerini ve bitecek opsiyonları uygulama kapalıyken de önceden haber verir.",
+      staff:
+        "Telli, etkinlikleri ve bitecek opsiyonları uygulama kapalıyken de önceden haber verir.",
+    },
     turnOn: "Bildirimleri aç",
     notNow: "Şimdi değil",
     offMessage: "Hatırlatmalar şimdilik yalnızca Takvim’de görünüyor.",

@@ -2,8 +2,10 @@ import type { settings as english } from "../en/settings";
 
 export const settings: typeof english = {
   reminders: "Hatırlatmalar",
-  remindersHint: "Etkinlik ve ödeme hatırlatmaları sabah 09:00’da gelir.",
-  staffRemindersHint: "Etkinlik hatırlatmaları sabah 09:00’da gelir.",
+  remindersHint: {
+    owner: "Etkinlik ve ödeme hatırlatmaları sabah 09:00’da gelir.",
+    staff: "Etkinlik hatırlatmaları sabah 09:00’da gelir.",
+  },
   leadTime: {
     eventLeadDays: "Yaklaşan etkinlikler",
     paymentLeadDays: "Ödeme günleri",

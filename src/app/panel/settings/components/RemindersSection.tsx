@@ -23,7 +23,6 @@ export function RemindersSection(): ReactNode {
   const member = useMember();
   const setting = useTable("reminderSettings").get(member.id);
   const { permission } = useNotificationPermission();
-  const isOwner = member.role === "owner";
 
   if (!setting) return null;
   return (
@@ -44,11 +43,11 @@ export function RemindersSection(): ReactNode {
           }
         />
         <LeadTimeRow setting={setting} field="eventLeadDays" />
-        {isOwner && <LeadTimeRow setting={setting} field="paymentLeadDays" />}
+        {member.role === "owner" && <LeadTimeRow setting={setting} field="paymentLeadDays" />}
         <LeadTimeRow setting={setting} field="optionLeadHours" />
       </ListCard>
       <AppText variant="caption" color="secondaryText" style={styles.hint}>
-        {t(isOwner ? "settings.remindersHint" : "settings.staffRemindersHint")}
+        {t(`settings.remindersHint.${member.role}`)}
       </AppText>
     </>
   );

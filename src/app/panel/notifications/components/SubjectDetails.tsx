@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useClientName } from "@/app/panel/clients/useClientName";
+import { AppText } from "@/components/AppText";
+import { useTables } from "@/contexts/store";
+import { useFormatters } from "@/contexts/useFormatters";
+import type { Notification } from "@/lib/api/types";
+import type { NotificationSubject } from "@/lib/notifications/subjects";
+
+import { describeSlot } from "../reminderTexts";
+
+interface SubjectDetailsProps {
+  notification: Notification;
+  subject: NotificationSubject;
+}
+
+export function SubjectDetails({ notification, subject }: SubjectDetailsProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatInstant } = useFormatters();
+  const tables = useTables();
+  const { kind, optionExpiresAt } = notification;
+  const { entity, record } = subject;
+  const clientName = useClientName(record.clientId);
+
+  return (
+    <>
+      <AppText variant="subheading" numberOfLines={1}>
+        {clientName}
+      </AppText>
+      <AppText variant="caption" color="secondaryText" numberOfLines={2}>
+        {entity === "offers"
+          ? record.packages.find(({ id }) => id === record.chosenPackageId)?.name
+          : describeSlot(record, tables)}
+      </AppText>
+      {kind === "option_expiring" && optionExpiresAt !== null && (
+        <AppText variant="caption" color="secondaryText">
+          {t("notifications.optionExpiry", {
+            expiry: formatInstant(optionExpiresAt, "shortDayMonth"),
+          })}
+        </AppText>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useEffectEvent, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useConfirm } from "@/components/sheets/useConfirm";
+import { useMember } from "@/contexts/membership";
+import { useServices } from "@/contexts/services";
+import { useSyncEngine } from "@/contexts/store";
+
+import { useNotificationPermission } from "./useNotificationPermission";
+
+function useHasSavedBooking(): boolean {
+  const { localStore } = useSyncEngine();
+  const [hasSavedBooking, setHasSavedBooking] = useState(false);
+
+  useEffect(
+    () =>
+      localStore.state.subscribe(({ queue }) => {
+        if (queue.some(({ entity }) => entity === "bookings")) setHasSavedBooking(true);
+      }),
+    [localStore],
+  );
+  return hasSavedBooking;
+}
+
+/** Explains the system's prompt once, when a booking has been saved and no form is open. */
+export function usePermissionQuestion(): void {
+  const { t } = useTranslation();
+  const { storage } = useServices();
+  const confirm = useConfirm();
+  const member = useMember();
+  const { permission, requestPermission } = useNotificationPermission();
+  const hasSavedBooking = useHasSavedBooking();
+  const isFocused = useIsFocused();
+  const shouldAsk = hasSavedBooking && isFocused && permission === "undetermined";
+
+  const askQuestionOnce = useEffectEvent(async () => {
+    const storageKey = `${member.id}/settings/hasAskedForPermission`;
+    if ((await storage.getItem(storageKey)) !== null) return;
+    await storage.setItem(storageKey, "true");
+
+    const isConfirmed = await confirm({
+      title: t("notifications.permission.question"),
+      message: t(`notifications.permission.reason.${member.role}`),
+      confirmLabel: t("notifications.permission.turnOn"),
+      cancelLabel: t("notifications.permission.notNow"),
+    });
+    if (isConfirmed) await requestPermission();
+  });
+
+  useEffect(() => {
+    // If storage fails, Settings still offers the prompt.
+    if (shouldAsk) void Promise.allSettled([askQuestionOnce()]);
+  }, [shouldAsk]);
+}
