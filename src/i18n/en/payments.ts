@@ -49,6 +49,7 @@ export const payments = {
   form: {
     kind: "Kind of payment",
     paidSoFar: "Paid so far",
+    dueDatePassed: "This date has passed.",
     payment: {
       title: "Add payment",
       fillAmount: "Full balance",
@@ -59,7 +60,7 @@ export const payments = {
     },
     refund: {
       title: "Record refund",
-      fillAmount: "All paid",
+      fillAmount: "Full refund",
       date: "Refunded on",
       result: "Left with you after this refund",
       save: "Save refund",
@@ -89,6 +90,7 @@ export const payments = {
   },
   detail: {
     opening: "Paid earlier",
+    source: "Source",
     imported: "Imported",
     voided: "Voided",
     date: "Date",
@@ -117,6 +119,7 @@ export const payments = {
     export: "Export to Excel",
     received: "Received in {{month}}",
     outstanding: "Still to collect",
+    period: { overdue: "Overdue", thisMonth: "This month", later: "Later" },
     chartTitle: "By event month",
     earlierMonths: "Earlier months",
     laterMonths: "Later months",

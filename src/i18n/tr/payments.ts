@@ -51,6 +51,7 @@ export const payments: typeof english = {
   form: {
     kind: "Ödeme türü",
     paidSoFar: "Şimdiye kadar ödenen",
+    dueDatePassed: "Bu vade geçti.",
     payment: {
       title: "Tahsilat ekle",
       fillAmount: "Tamamı",
@@ -91,6 +92,7 @@ export const payments: typeof english = {
   },
   detail: {
     opening: "Önceden ödenen",
+    source: "Kaynak",
     imported: "İçe aktarıldı",
     voided: "İptal edildi",
     date: "Tarih",
@@ -119,6 +121,7 @@ export const payments: typeof english = {
     export: "Excel’e aktar",
     received: "{{month}} tahsilatı",
     outstanding: "Kalan alacak",
+    period: { overdue: "Geciken", thisMonth: "Bu ay", later: "Sonra" },
     chartTitle: "Organizasyon ayına göre",
     earlierMonths: "Önceki aylar",
     laterMonths: "Sonraki aylar",

@@ -2,7 +2,7 @@ import { KURUS_PER_LIRA } from "@/constants/limits";
 import type { Language } from "@/lib/api/types";
 import { formatAmount } from "@/lib/formatting";
 
-const CURRENCY_PATTERN = /^(₺|tl|try)|([.,]-)?\s?(₺|tl\.?|try|lira)$/gi;
+const CURRENCY_PATTERN = /^(₺|tl|try)|([.,]-)?\s?(₺|tl\.?|try|l[iİ]ra)$/gi;
 // Kuruş have at most two digits, so three digits after a separator are always a group.
 const FRACTION_PATTERN = /[.,]\d{0,2}$/;
 const LIRA_PATTERN = /^(\d+|(?!0\D)\d{1,3}([.,'’\s])\d{3}(\2\d{3})*)$/;

@@ -3,7 +3,7 @@ import { getEffectiveStatus } from "@/lib/bookings/status";
 import { groupBy, memoizeByIdentity } from "@/lib/collections";
 import type { Tables } from "@/lib/sync/tables";
 
-import { getMoneySummary } from "./summary";
+import { summarizeBookings } from "./summary";
 
 export interface Due {
   booking: Booking;
@@ -15,8 +15,8 @@ export interface Due {
 
 const listOpenBalances = memoizeByIdentity((tables: Tables): Due[] => {
   const dues: Due[] = [];
-  for (const booking of tables.bookings.values()) {
-    const { balance, nextDueDate } = getMoneySummary(tables, booking.id);
+  for (const { booking, summary } of summarizeBookings(tables)) {
+    const { balance, nextDueDate } = summary;
     if (balance === null || balance <= 0) continue;
     dues.push({ booking, balance, nextDueDate, dueDate: nextDueDate ?? booking.date });
   }

@@ -1,4 +1,4 @@
-import type { Payment } from "@/lib/api/types";
+import type { Booking, Payment } from "@/lib/api/types";
 import { groupBy, memoizeByIdentity } from "@/lib/collections";
 import type { Tables } from "@/lib/sync/tables";
 
@@ -44,6 +44,18 @@ export function getMoneySummary(
     payments,
   };
 }
+
+export interface SummarizedBooking {
+  booking: Booking;
+  summary: MoneySummary;
+}
+
+export const summarizeBookings = memoizeByIdentity((tables: Tables): SummarizedBooking[] =>
+  Array.from(tables.bookings.values(), (booking) => ({
+    booking,
+    summary: getMoneySummary(tables, booking.id),
+  })),
+);
 
 export function hasOpenBalance({ balance }: MoneySummary): boolean {
   return balance !== null && balance > 0;

@@ -1,5 +1,73 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { DrawerScreen } from "@/app/panel/DrawerScreen";
+import { BookingCard } from "@/app/panel/bookings/components/BookingCard";
+import { Chip, ChipScroller } from "@/components/Chip";
+import { Column } from "@/components/layout";
+import { ScreenList } from "@/components/screen/ScreenList";
+import { SyncRefreshControl } from "@/components/screen/SyncRefreshControl";
+import { useNow, useToday } from "@/contexts/clock";
+import { useTables } from "@/contexts/store";
+import { useFormatters } from "@/contexts/useFormatters";
+import type { Booking } from "@/lib/api/types";
+import { type Due, filterOverdue, listDues } from "@/lib/money/dues";
+import { listUnpricedBookings } from "@/lib/money/overview";
+
+import { DueCard } from "./components/DueCard";
+import { EmptyDueList, LIST_NAMES, type ListName } from "./components/EmptyDueList";
+import { EventMonthChart } from "./components/EventMonthChart";
+import { HeldMoneyBanner } from "./components/HeldMoneyBanner";
+import { TotalCards } from "./components/TotalCards";
 
 export function PaymentsScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { formatInteger } = useFormatters();
+  const tables = useTables();
+  const now = useNow();
+  const today = useToday();
+  const [listName, setListName] = useState<ListName>("due");
+  const dues = listDues(tables, now);
+  const lists: Record<ListName, readonly (Due | Booking)[]> = {
+    due: dues,
+    overdue: filterOverdue(dues, today),
+    unpriced: listUnpricedBookings(tables, now, today),
+  };
+
+  return (
+    <DrawerScreen
+      title={t("navigation.Payments")}
+    >
+      <ScreenList
+        data={lists[listName]}
+        keyExtractor={(item) => ("booking" in item ? item.booking.id : item.id)}
+        renderItem={({ item }) =>
+          "booking" in item ? (
+            <DueCard due={item} />
+          ) : (
+            <BookingCard booking={item} date={item.date} />
+          )
+        }
+        refreshControl={<SyncRefreshControl />}
+        ListHeaderComponent={
+          <Column>
+            <HeldMoneyBanner />
+            <TotalCards dues={dues} />
+            <EventMonthChart />
+            <ChipScroller>
+              {LIST_NAMES.map((name) => (
+                <Chip
+                  key={name}
+                  label={`${t(`payments.overview.lists.${name}`)} ${formatInteger(lists[name].length)}`}
+                  isSelected={name === listName}
+                  onPress={() => setListName(name)}
+                />
+              ))}
+            </ChipScroller>
+          </Column>
+        }
+        ListEmptyComponent={<EmptyDueList listName={listName} />}
+      />
+    </DrawerScreen>
+  );
 }

@@ -7,6 +7,7 @@ import { useToday } from "@/contexts/clock";
 import { useFormatters } from "@/contexts/useFormatters";
 import { countDaysBetween } from "@/lib/dates";
 import { hasOpenBalance, type MoneySummary } from "@/lib/money/summary";
+import { getYear } from "@/lib/months";
 
 interface DueBadgeProps {
   summary: MoneySummary;
@@ -29,7 +30,7 @@ export function DueBadge({ summary, eventDate }: DueBadgeProps): ReactNode {
   if (dayCount === 0) return <Badge tone="option" label={t("payments.due.today")} />;
   if (nextDueDate === null) return <Badge tone="neutral" label={t("payments.due.atEvent")} />;
 
-  const isThisYear = nextDueDate.slice(0, 4) === today.slice(0, 4);
+  const isThisYear = getYear(nextDueDate) === getYear(today);
   const date = formatDate(nextDueDate, isThisYear ? "shortDayMonth" : "shortDate");
   return <Badge tone="option" label={t("payments.due.on", { date })} />;
 }

@@ -5,19 +5,17 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { AmountField } from "@/components/forms/AmountField";
-import { DateField } from "@/components/forms/DateField";
 import { Field } from "@/components/forms/Field";
 import { Row } from "@/components/layout";
 import { spacing } from "@/constants/theme";
-import { useToday } from "@/contexts/clock";
 import { useFormatters } from "@/contexts/useFormatters";
-import { getLatestEventDate } from "@/lib/dates";
 import { formatAmountText } from "@/lib/money/amountText";
 
 import type { PriceInput } from "../priceForm";
 import { useMoneySummary } from "../useMoneySummary";
 
 import { MethodChips } from "./MethodChips";
+import { NextDueDateField } from "./NextDueDateField";
 import { TotalSuggestion } from "./TotalSuggestion";
 
 export interface PriceInputsProps {
@@ -39,7 +37,6 @@ export function PriceInputs({
 }: PriceInputsProps): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormatters();
-  const today = useToday();
   const { depositAmount: savedDeposit } = useMoneySummary(bookingId);
   const hasNewDeposit = value.depositAmount !== "";
   // A deposit that arrives from another phone must not hide the one being typed.
@@ -90,13 +87,9 @@ export function PriceInputs({
           />
         </Field>
       )}
-      <DateField
-        label={t("payments.nextDueDate")}
+      <NextDueDateField
         value={value.nextDueDate}
-        minimumDate={today}
-        maximumDate={getLatestEventDate(today)}
         onChange={(nextDueDate) => updateFields({ nextDueDate })}
-        onClear={() => updateFields({ nextDueDate: null })}
       />
     </>
   );
