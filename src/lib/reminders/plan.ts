@@ -12,14 +12,14 @@ const MIN_SCHEDULING_DELAY_MS = MINUTE_MS;
 /** "disabled": the server has no relay. "failed": the device got no token or could not send it. */
 export type PushRegistration = "disabled" | "pending" | "registered" | "failed";
 
-interface PlanInput {
+export interface PlanInput {
   reminders: readonly Reminder[];
   history: ReminderHistory;
   pushRegistration: PushRegistration;
   now: number;
 }
 
-export interface ReminderPlan {
+interface ReminderPlan {
   scheduled: Reminder[];
   immediate: Reminder[];
   /** The input of the next plan. */

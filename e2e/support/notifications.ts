@@ -1,0 +1,28 @@
+import type { Page } from "@playwright/test";
+
+import type { PreviewOptions } from "../../dev/preview/types";
+import { getButton, t } from "./app";
+
+/** Sets the simulated phone's state for the next page load. */
+export async function setPreviewOptions(page: Page, options: PreviewOptions) {
+  await page.addInitScript((previewOptions) => {
+    window.telliPreviewOptions = previewOptions;
+  }, options);
+}
+
+export function listPresentedNotifications(page: Page) {
+  return page.evaluate(() => window.telliPreview.notifications.presented);
+}
+
+export function listScheduledNotifications(page: Page) {
+  return page.evaluate(() => window.telliPreview.notifications.scheduled);
+}
+
+export function getBell(page: Page) {
+  return getButton(page, new RegExp(`^${t("notifications.title")}(,|$)`));
+}
+
+/** Returns the instant `offsetMs` from now. */
+export function getInstant(offsetMs: number) {
+  return new Date(Date.now() + offsetMs).toISOString();
+}
