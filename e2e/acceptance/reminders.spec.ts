@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { DAY_MS, SECOND_MS } from "@/constants/time";
 
-import { getButton, openApp, t } from "../support/app";
+import { getButton, openApp, openFromMenu, t } from "../support/app";
 import { createBooking } from "../support/bookings";
 import { expectSessionStatus, getDayCell, showMonth } from "../support/calendar";
 import {
@@ -19,6 +19,7 @@ import {
   getInstant,
   listPresentedNotifications,
   listScheduledNotifications,
+  saveFirstBooking,
   setPreviewOptions,
 } from "../support/notifications";
 
@@ -129,4 +130,32 @@ test("a tapped push opens a booking that was created while the app was closed", 
   await page.goto("/");
 
   await expect(page.getByText("Ceremony in the garden")).toBeVisible();
+});
+
+test("the first booking leads to the permission question and then to its reminder", async ({
+  page,
+}) => {
+  await setPreviewOptions(page, { permission: "undetermined" });
+  await openApp(page, (await createBusiness("empty")).owner);
+  await saveFirstBooking(page);
+
+  await getButton(page, "Turn on notifications").click();
+
+  await expect.poll(() => listScheduledNotifications(page)).toHaveLength(1);
+});
+
+test("signing out leaves no reminder scheduled", async ({ page }) => {
+  const { owner } = await createBusiness("empty");
+  await createBooking(owner);
+  await openApp(page, owner);
+  await expect.poll(() => listScheduledNotifications(page)).toHaveLength(1);
+  await openFromMenu(page, "Settings");
+  await getButton(page, t("account.signOut.action")).click();
+
+  await page
+    .getByRole("dialog")
+    .getByRole("button", { name: t("account.signOut.action") })
+    .click();
+
+  await expect.poll(() => listScheduledNotifications(page)).toEqual([]);
 });

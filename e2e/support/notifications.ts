@@ -1,7 +1,10 @@
 import type { Page } from "@playwright/test";
 
+import { addDays, getBusinessDate } from "@/lib/dates";
+
 import type { PreviewOptions } from "../../dev/preview/types";
-import { getButton, t } from "./app";
+import { getButton, getField, t } from "./app";
+import { startBooking } from "./calendar";
 
 /** Sets the simulated phone's state for the next page load. */
 export async function setPreviewOptions(page: Page, options: PreviewOptions) {
@@ -25,4 +28,13 @@ export function getBell(page: Page) {
 /** Returns the instant `offsetMs` from now. */
 export function getInstant(offsetMs: number) {
   return new Date(Date.now() + offsetMs).toISOString();
+}
+
+/** Books a wedding in ten days through the form, starting on the Calendar. */
+export async function saveFirstBooking(page: Page) {
+  await startBooking(page, addDays(getBusinessDate(Date.now()), 10), "evening", "book");
+  await getField(page, t("clients.name")).fill("İlknur Işık");
+  await getField(page, t("clients.phone")).fill("0542 000 11 22");
+  await getField(page, t("bookingForm.guestCount")).fill("400");
+  await getButton(page, t("bookingForm.saveBooking")).click();
 }

@@ -35,5 +35,4 @@ export const settings = {
   language: "Language",
   theme: { title: "Theme", system: "Automatic", light: "Light", dark: "Dark" },
   account: "Account",
-  signOut: "Sign out",
 };

@@ -37,5 +37,4 @@ export const settings: typeof english = {
   language: "Dil",
   theme: { title: "Tema", system: "Otomatik", light: "Açık", dark: "Koyu" },
   account: "Hesap",
-  signOut: "Çıkış yap",
 };

@@ -1,9 +1,11 @@
 import LifeBuoy from "lucide-react-native/icons/life-buoy";
+import LogOut from "lucide-react-native/icons/log-out";
 import UserRound from "lucide-react-native/icons/user-round";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { usePanelNavigation } from "@/app/navigation/routes";
+import { useSignOut } from "@/app/panel/account/useSignOut";
 import { useContactSupport } from "@/app/panel/trial/useContactSupport";
 import { ListCard } from "@/components/ListCard";
 import { ListRow } from "@/components/ListRow";
@@ -12,6 +14,7 @@ export function AccountSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = usePanelNavigation();
   const contactSupport = useContactSupport();
+  const signOut = useSignOut();
 
   return (
     <ListCard>
@@ -21,6 +24,13 @@ export function AccountSection(): ReactNode {
         onPress={() => navigation.navigate("Account")}
       />
       <ListRow icon={LifeBuoy} title={t("trial.contactSupport")} onPress={contactSupport} />
+      <ListRow
+        icon={LogOut}
+        title={t("account.signOut.action")}
+        isDestructive
+        hasChevron={false}
+        onPress={() => void signOut()}
+      />
     </ListCard>
   );
 }
