@@ -19,6 +19,10 @@ export function isFlagged(change: PendingChange): boolean {
   return change.status === "pending" && change.attempts >= FLAG_ATTEMPT_COUNT;
 }
 
+export function isFailed(change: PendingChange): boolean {
+  return change.status === "rejected" || isFlagged(change);
+}
+
 export function isTransientFailure({ status }: RequestFailure): boolean {
   return status === null || status === 408 || status === 429 || status >= 500;
 }
@@ -61,6 +65,12 @@ export function recordFailure(queue: Queue, change: PendingChange, failure: Requ
 /** Lists the changes that the server has not accepted. */
 export function listUnsentChanges(queue: Queue): Queue {
   return queue.filter((change) => change.status !== "acknowledged");
+}
+
+/** Lists the unsent changes that have not failed and do not wait for a failed one. */
+export function listUnblockedChanges(queue: Queue): Queue {
+  const dependents = new Set(listDependents(queue, isFailed));
+  return listUnsentChanges(queue).filter((change) => !isFailed(change) && !dependents.has(change));
 }
 
 export function findRejectedChange(queue: Queue, changeId: string): PendingChange | undefined {

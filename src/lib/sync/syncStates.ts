@@ -1,5 +1,5 @@
 import type { Change } from "./changes";
-import { isFlagged, type Queue } from "./queue";
+import { isFailed, listUnsentChanges, type Queue } from "./queue";
 import type { Tables } from "./tables";
 
 export type SyncState = "pending" | "failed";
@@ -18,9 +18,8 @@ export function findBookingId(change: Change, tables: Tables): string | undefine
 /** A booking's state covers its money and payments. */
 export function buildSyncStates({ queue, tables }: { queue: Queue; tables: Tables }): SyncStates {
   const states = new Map<string, SyncState>();
-  for (const change of queue) {
-    if (change.status === "acknowledged") continue;
-    const state = change.status === "rejected" || isFlagged(change) ? "failed" : "pending";
+  for (const change of listUnsentChanges(queue)) {
+    const state = isFailed(change) ? "failed" : "pending";
     for (const recordId of [change.recordId, findBookingId(change, tables)]) {
       if (recordId !== undefined && states.get(recordId) !== "failed") states.set(recordId, state);
     }
