@@ -115,7 +115,6 @@ export const sync = {
   },
   firstSync: {
     progress: "Getting your calendar ready…",
-    signOut: "Sign out",
     offline: {
       title: "You’re offline",
       message: "Connect once to download your calendar. After that, Telli also works offline.",

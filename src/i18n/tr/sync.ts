@@ -117,7 +117,6 @@ export const sync: typeof english = {
   },
   firstSync: {
     progress: "Takviminiz hazırlanıyor…",
-    signOut: "Çıkış yap",
     offline: {
       title: "Bağlantı yok",
       message:

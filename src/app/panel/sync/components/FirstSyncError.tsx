@@ -41,7 +41,7 @@ export function FirstSyncError({ problem, onRetry }: FirstSyncErrorProps): React
           <Button label={t("common.retry")} variant="gold" icon={RotateCw} onPress={onRetry} />
         )}
         <Button
-          label={t("sync.firstSync.signOut")}
+          label={t("account.signOut.action")}
           variant="secondary"
           onPress={() => void signOut()}
         />
