@@ -6,10 +6,14 @@ export const PREVIEW_PORT = API_PORT + 1;
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
 
+/** The headless shell comes first because it opens pages faster. */
+const CHROMIUM_NAMES = ["chromium-headless-shell", "chromium", "chromium-browser"];
+
 export function findChromium(): string {
-  const candidates = (process.env.PATH ?? "")
-    .split(delimiter)
-    .flatMap((directory) => [join(directory, "chromium"), join(directory, "chromium-browser")]);
+  const directories = (process.env.PATH ?? "").split(delimiter);
+  const candidates = CHROMIUM_NAMES.flatMap((name) =>
+    directories.map((directory) => join(directory, name)),
+  );
   const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
   if (!executablePath) throw new Error("chromium is not on PATH, and CHROMIUM_PATH is not set");
   return executablePath;
