@@ -1,4 +1,5 @@
 export const availability = {
+  newSearch: "New search",
   period: "When",
   dateRange: "Date range",
   chooseRange: "Choose a date range",

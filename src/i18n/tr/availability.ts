@@ -1,6 +1,7 @@
 import type { availability as english } from "../en/availability";
 
 export const availability: typeof english = {
+  newSearch: "Yeni arama",
   period: "Ne zaman",
   dateRange: "Tarih aralığı",
   chooseRange: "Tarih aralığı seç",

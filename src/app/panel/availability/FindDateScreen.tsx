@@ -1,3 +1,4 @@
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import Users from "lucide-react-native/icons/users";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,6 +8,7 @@ import { DrawerScreen } from "@/app/panel/DrawerScreen";
 import { NoHallState } from "@/app/panel/calendar/components/NoHallState";
 import { Card } from "@/components/Card";
 import { Icon } from "@/components/Icon";
+import { IconButton } from "@/components/IconButton";
 import { TextField } from "@/components/forms/TextField";
 import { MAX_CAPACITY } from "@/constants/limits";
 import { useToday } from "@/contexts/clock";
@@ -29,15 +31,21 @@ export function FindDateScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = usePanelNavigation();
   const { canCreateBooking } = usePermissions();
-  const today = useToday();
+  const defaultPeriod = buildMonthPeriod(getMonth(useToday()));
   const activeHalls = listActiveHalls(useTable("halls"));
-  const [period, setPeriod] = useState(() => buildMonthPeriod(getMonth(today)));
+  const [period, setPeriod] = useState(defaultPeriod);
   const [filter, setFilter] = useState(EMPTY_SLOT_FILTER);
   const [guestCountText, setGuestCountText] = useState("");
 
   const { data: guestCount, error } = guestCountSchema.safeParse(guestCountText);
   const halls = activeHalls.filter((hall) => hall.capacity >= (guestCount ?? 0));
   const availability = useAvailability({ ...period, ...filter, halls });
+
+  function resetSearch(): void {
+    setPeriod(defaultPeriod);
+    setFilter(EMPTY_SLOT_FILTER);
+    setGuestCountText("");
+  }
 
   function openSlot({ slot, status }: SlotResult): void {
     if (status === "free" && canCreateBooking) {
@@ -69,6 +77,7 @@ export function FindDateScreen(): ReactNode {
   return (
     <DrawerScreen
       title={t("navigation.FindDate")}
+      headerAction={<IconButton icon={RotateCcw} size={20} label={t("availability.newSearch")} onPress={resetSearch} />}
       footer={
         activeHalls.length > 0 && (
           <ShareButton label={t("availability.shareResults")} availability={availability} />

@@ -4,6 +4,7 @@ import { usePanelNavigation } from "@/app/navigation/routes";
 import { Card } from "@/components/Card";
 import { Divider } from "@/components/Divider";
 import { useConfirm } from "@/components/sheets/useConfirm";
+import { useNow } from "@/contexts/clock";
 import { useSyncEngine } from "@/contexts/store";
 import { useToast } from "@/contexts/toast";
 import { useSaveChanges } from "@/contexts/useSaveChanges";
@@ -24,6 +25,7 @@ export function useMoveBooking(booking: Booking): (slot: Slot) => Promise<void> 
   const navigation = usePanelNavigation();
   const { localStore } = useSyncEngine();
   const { showError } = useToast();
+  const now = useNow();
   const confirm = useConfirm();
   const saveChanges = useSaveChanges();
 
@@ -47,7 +49,7 @@ export function useMoveBooking(booking: Booking): (slot: Slot) => Promise<void> 
   return async (slot) => {
     if (!(await confirmMove(slot))) return;
     // Another member may have taken the slot while the confirmation was open.
-    if (getSlotState(localStore.state.getState().tables, slot, Date.now()).status !== "free") {
+    if (getSlotState(localStore.state.getState().tables, slot, now).status !== "free") {
       showError(t("errors.request.slot_conflict"));
       return;
     }
