@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { usePanelNavigation } from "@/app/navigation/routes";
 import { DrawerScreen } from "@/app/panel/DrawerScreen";
+import { CalendarReminders } from "@/app/panel/notifications/components/CalendarReminders";
+import { NotificationBell } from "@/app/panel/notifications/components/NotificationBell";
 import { HallChips } from "@/components/HallChips";
 import { IconButton } from "@/components/IconButton";
 import { Row } from "@/components/layout";
@@ -37,6 +39,7 @@ export function CalendarScreen(): ReactNode {
             label={t("navigation.FindDate")}
             onPress={() => navigation.navigate("Main", { screen: "FindDate" })}
           />
+          <NotificationBell />
         </Row>
       }
       toolbar={hasHalls && <HallChips halls={activeHalls} hallId={hallId} onChange={setHallId} />}
@@ -51,6 +54,7 @@ export function CalendarScreen(): ReactNode {
               onMonthChange={setMonth}
               onDayPress={(date) => navigation.navigate("Day", { date, hallId })}
             />
+            <CalendarReminders />
             <ComingUp hallId={hallId} />
           </>
         ) : (
