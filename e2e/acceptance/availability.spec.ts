@@ -28,10 +28,19 @@ async function startCountingTaps(page: Page) {
   return () => counter.evaluate((state) => state.tapCount);
 }
 
-test("check 10: with 5 free sessions in the next 90 days, the shared list has 5 lines", async ({ page }) => {
+test("check 10: with 5 free sessions in the next 90 days, the shared list has 5 lines", async ({
+  page,
+}) => {
   const { owner } = await createBusiness("empty");
   await createMemberApiClient(owner).POST("/hall-closures", {
-    body: { id: randomUUID(), hallId: null, dateFrom: today, dateTo: addDays(today, 86), sessions: ["day", "evening"], reason: "Repairs" },
+    body: {
+      id: randomUUID(),
+      hallId: null,
+      dateFrom: today,
+      dateTo: addDays(today, 86),
+      sessions: ["day", "evening"],
+      reason: "Repairs",
+    },
   });
   await createBooking(owner, { date: addDays(today, 88) });
   await openApp(page, owner);
@@ -44,7 +53,9 @@ test("check 10: with 5 free sessions in the next 90 days, the shared list has 5 
   expect(sharedText?.split("\n")).toEqual(Array.from({ length: 5 }, () => expectedLine));
 });
 
-test("a Saturday evening in July for 400 is held within 8 taps of the Calendar", async ({ page }) => {
+test("a Saturday evening in July for 400 is held within 8 taps of the Calendar", async ({
+  page,
+}) => {
   // In the last days of July, the month may have no Saturday left.
   const isEndOfJuly = today.slice(5) > "07-25" && today.slice(5) < "08";
   const month = isEndOfJuly ? { name: "August", number: "08" } : { name: "July", number: "07" };
@@ -58,20 +69,32 @@ test("a Saturday evening in July for 400 is held within 8 taps of the Calendar",
   await page.getByRole("checkbox", { name: "Saturday" }).click();
   await getRadio(page, "Evening").click();
   await getField(page, t("availability.guests")).fill("400");
-  await getButton(page, /^Saturday .* evening free$/).first().click();
+  await getButton(page, /^Saturday .* evening free$/)
+    .first()
+    .click();
   await getField(page, t("clients.name")).fill("Zeynep Aydın");
   await getField(page, t("clients.phone")).fill("0542 000 11 22");
   await getButton(page, /^Save/).click();
 
-  await expect.poll(() => listBookings(owner)).toMatchObject([
-    { status: "option", session: "evening", guestCount: 400, date: expect.stringContaining(`-${month.number}-`) },
-  ]);
+  await expect
+    .poll(() => listBookings(owner))
+    .toMatchObject([
+      {
+        status: "option",
+        session: "evening",
+        guestCount: 400,
+        date: expect.stringContaining(`-${month.number}-`),
+      },
+    ]);
   expect(await readTapCount()).toBeLessThanOrEqual(8);
 });
 
 test("a moved booking has its new date on the server", async ({ page }) => {
   const { owner } = await createBusiness("empty");
-  const { date } = await createBooking(owner, { date: addDays(today, 60), clientName: "Elif Şahin" });
+  const { date } = await createBooking(owner, {
+    date: addDays(today, 60),
+    clientName: "Elif Şahin",
+  });
   await openApp(page, owner);
   await openBooking(page, "Elif Şahin");
   await getButton(page, t("common.moreActions")).click();
@@ -80,5 +103,7 @@ test("a moved booking has its new date on the server", async ({ page }) => {
   await getFreeSlots(page).first().click();
   await getButton(page, t("availability.move.confirm")).click();
 
-  await expect.poll(() => listBookings(owner)).toMatchObject([{ date: `${date.slice(0, 7)}-01`, session: "day" }]);
+  await expect
+    .poll(() => listBookings(owner))
+    .toMatchObject([{ date: `${date.slice(0, 7)}-01`, session: "day" }]);
 });

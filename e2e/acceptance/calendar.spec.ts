@@ -4,7 +4,13 @@ import { addMonths, getMonth, getYear } from "@/lib/months";
 
 import { openApp } from "../support/app";
 import { createBooking } from "../support/bookings";
-import { expectSessionStatus, getDayCell, getMonthButton, openDay, showMonth } from "../support/calendar";
+import {
+  expectSessionStatus,
+  getDayCell,
+  getMonthButton,
+  openDay,
+  showMonth,
+} from "../support/calendar";
 import { createBusiness } from "../support/devServer";
 import { API_URL } from "../support/environment";
 import { expect, test } from "../support/fixtures";

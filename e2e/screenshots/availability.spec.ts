@@ -59,7 +59,9 @@ test("share free days", async ({ page, saveScreenshot }) => {
 test("move a booking", async ({ page, saveScreenshot }) => {
   const { owner } = await createBusiness("empty");
   await createBooking(owner, { clientName: "Elif Şahin" });
-  await createMemberApiClient(owner).POST("/halls", { body: { id: randomUUID(), name: "Bahçe", capacity: 400 } });
+  await createMemberApiClient(owner).POST("/halls", {
+    body: { id: randomUUID(), name: "Bahçe", capacity: 400 },
+  });
   await openApp(page, owner);
   await openBooking(page, "Elif Şahin");
   await getButton(page, t("common.moreActions")).click();

@@ -13,7 +13,10 @@ import { expect, test } from "../support/fixtures";
 const today = getBusinessDate(Date.now());
 
 async function openBookedDay(page: Page) {
-  await page.getByRole("button", { name: describeSession("evening", "booked") }).last().click();
+  await page
+    .getByRole("button", { name: describeSession("evening", "booked") })
+    .last()
+    .click();
   await expect(page.getByRole("dialog")).toBeVisible();
 }
 
@@ -47,7 +50,14 @@ test("closures and holidays", async ({ page, saveScreenshot }) => {
   const { owner } = await createBusiness("empty");
   const april = `${Number(getYear(today)) + 1}-04`;
   await createMemberApiClient(owner).POST("/hall-closures", {
-    body: { id: crypto.randomUUID(), hallId: null, dateFrom: `${april}-18`, dateTo: `${april}-23`, sessions: ["day"], reason: "Tadilat" },
+    body: {
+      id: crypto.randomUUID(),
+      hallId: null,
+      dateFrom: `${april}-18`,
+      dateTo: `${april}-23`,
+      sessions: ["day"],
+      reason: "Tadilat",
+    },
   });
   await openApp(page, owner);
   await saveScreenshot("calendar-empty");

@@ -77,7 +77,14 @@ export function FindDateScreen(): ReactNode {
   return (
     <DrawerScreen
       title={t("navigation.FindDate")}
-      headerAction={<IconButton icon={RotateCcw} size={20} label={t("availability.newSearch")} onPress={resetSearch} />}
+      headerAction={
+        <IconButton
+          icon={RotateCcw}
+          size={20}
+          label={t("availability.newSearch")}
+          onPress={resetSearch}
+        />
+      }
       footer={
         activeHalls.length > 0 && (
           <ShareButton label={t("availability.shareResults")} availability={availability} />
