@@ -3,9 +3,10 @@ import { randomUUID } from "node:crypto";
 import { expect, type Page } from "@playwright/test";
 
 import type { Schemas } from "@/lib/api/types";
+import type { BookingFilter } from "@/lib/bookings/list";
 import { addDays, getBusinessDate } from "@/lib/dates";
 
-import { openFromMenu, t } from "./app";
+import { getButton, getField, openFromMenu, t } from "./app";
 import { createMemberApiClient, type Login } from "./devServer";
 
 interface BookingFields extends Partial<Schemas["BookingCreate"]> {
@@ -45,5 +46,24 @@ export async function openBooking(page: Page, clientName: string) {
   await openFromMenu(page, "Bookings");
   await page.getByRole("searchbox").fill(clientName);
   await page.getByRole("button", { name: clientName }).first().click();
-  await expect(page.getByRole("button", { name: t("common.moreActions") })).toBeVisible();
+  await expect(getButton(page, t("common.moreActions"))).toBeVisible();
+}
+
+/** Fills the fields of the open Booking form that have no default. */
+export async function fillBookingForm(page: Page, clientName: string) {
+  await getField(page, t("clients.name")).fill(clientName);
+  await getField(page, t("clients.phone")).fill("0532 000 22 33");
+  await getField(page, t("bookingForm.guestCount")).fill("400");
+}
+
+export async function runBookingMenuAction(page: Page, name: string) {
+  await getButton(page, t("common.moreActions")).click();
+  await getButton(page, name).click();
+}
+
+/** Opens the first booking under `filter` in the Bookings list. */
+export async function openFirstBooking(page: Page, filter: BookingFilter) {
+  await page.getByRole("radio", { name: t(`bookings.list.filter.${filter}`) }).click();
+  await page.getByRole("button", { name: " · " }).first().click();
+  await expect(getButton(page, t("common.moreActions"))).toBeVisible();
 }
