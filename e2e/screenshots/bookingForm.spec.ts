@@ -49,3 +49,21 @@ test("editing a booking with long names", async ({ page, saveScreenshot }) => {
   await expect(getButton(page, t("bookingForm.saveBooking"))).toBeVisible();
   await saveScreenshot("booking-form-long-names");
 });
+
+test("correcting a booking that lost its slot offline", async ({ page, saveScreenshot }) => {
+  const { owner } = await createBusiness("empty");
+  await openApp(page, owner);
+  await getButton(page, t("calendar.newBooking")).click();
+  await fillBookingForm(page, "Nazlı Erdem");
+  await pickDate(page, t("bookingForm.date"), FREE_DATE);
+  await page.context().setOffline(true);
+  await getButton(page, t("bookingForm.saveBooking")).click();
+  await expect(getButton(page, t("calendar.newBooking"))).toBeVisible();
+  await createBooking(owner, { date: FREE_DATE });
+  await page.context().setOffline(false);
+
+  await page.getByRole("button", { name: BANNER }).click();
+  await page.getByRole("button", { name: CORRECT }).click();
+  await expect(page.getByText(t("bookingForm.conflict.booked"))).toBeVisible();
+  await saveScreenshot("booking-form-correction");
+});

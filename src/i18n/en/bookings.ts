@@ -32,7 +32,7 @@ export const bookings = {
     daysAgo_one: "Yesterday",
     daysAgo_other: "{{count, number}} days ago",
     heldUntil: "Held until {{instant}}",
-    heldMessage: "Then the session is freed unless you confirm.",
+    heldMessage: "Confirm or extend to keep the session.",
     expiredTitle: "The option expired",
     cancelledTitle: "This booking was cancelled",
     reason: "Reason: {{reason}}",

@@ -24,7 +24,6 @@ export const bookingForm: typeof english = {
   saveOption: "Opsiyonu kaydet",
   bookingSaved: "Rezervasyon kaydedildi",
   optionSaved: "Opsiyon kaydedildi",
-  rejectedMessage: "Girdiğiniz bilgiler duruyor. Düzeltip yeniden kaydedin.",
   conflict: {
     option: "Bu seans opsiyonlu",
     booked: "Bu seans dolu",

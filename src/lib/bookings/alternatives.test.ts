@@ -1,23 +1,23 @@
-import { buildBooking, buildHall, buildTables, NOW } from "@test/records";
+import { buildBooking, buildHall, buildTables, HALL_ID, NOW } from "@test/records";
 
-import { listAlternatives } from "./alternatives";
+import { listAlternativeSlots } from "./alternatives";
 
 const booking = buildBooking();
 const tables = buildTables({
-  halls: [buildHall(), buildHall({ id: "terrace", name: "Teras", capacity: 150 })],
+  halls: [buildHall(), buildHall({ id: "terrace", capacity: 150 })],
   bookings: [booking],
 });
 
-function listAlternativeNames(guestCount: number | null) {
-  return listAlternatives(tables, { ...booking, guestCount }, NOW).map(
-    ({ hall, session }) => `${hall.name} ${session}`,
-  );
-}
-
 it("lists the free slots of the requested session first", () => {
-  expect(listAlternativeNames(null)).toEqual(["Teras evening", "Kristal day", "Teras day"]);
+  expect(listAlternativeSlots(tables, { ...booking, guestCount: null }, NOW)).toMatchObject([
+    { hallId: "terrace", session: "evening" },
+    { hallId: HALL_ID, session: "day" },
+    { hallId: "terrace", session: "day" },
+  ]);
 });
 
 it("leaves out halls that are too small", () => {
-  expect(listAlternativeNames(151)).toEqual(["Kristal day"]);
+  expect(listAlternativeSlots(tables, { ...booking, guestCount: 151 }, NOW)).toMatchObject([
+    { hallId: HALL_ID, session: "day" },
+  ]);
 });

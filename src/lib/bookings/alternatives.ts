@@ -1,30 +1,25 @@
-import type { Hall, HallSession } from "@/lib/api/types";
-import { getSlotState, type Slot } from "@/lib/availability/slots";
+import { EMPTY_SLOT_FILTER, searchAvailability } from "@/lib/availability/search";
+import type { Slot } from "@/lib/availability/slots";
 import { listActiveHalls } from "@/lib/halls";
 import type { Tables } from "@/lib/sync/tables";
 
 const MAX_ALTERNATIVE_COUNT = 4;
 
-export interface Alternative {
-  hall: Hall;
-  session: HallSession;
+interface SlotRequest extends Pick<Slot, "date" | "session"> {
+  guestCount: number | null;
 }
 
-/** Lists a few free slots on the day of `request` in halls that are large enough, its session first. */
-export function listAlternatives(
+/** Lists a few free slots on `date` in halls that hold `guestCount`, those of `session` first. */
+export function listAlternativeSlots(
   tables: Tables,
-  request: Slot & { guestCount: number | null },
+  { date, session, guestCount }: SlotRequest,
   now: number,
-): Alternative[] {
-  const alternatives = listActiveHalls(tables.halls)
-    .filter((hall) => hall.capacity >= (request.guestCount ?? 0))
-    .flatMap((hall) => hall.sessions.map((session) => ({ hall, session })))
-    .filter(({ hall, session }) => {
-      const slot = { hallId: hall.id, date: request.date, session };
-      return getSlotState(tables, slot, now).status === "free";
-    });
+): Slot[] {
+  const halls = listActiveHalls(tables.halls).filter((hall) => hall.capacity >= (guestCount ?? 0));
+  const query = { ...EMPTY_SLOT_FILTER, halls, dateFrom: date, dateTo: date };
+  const { freeSlots } = searchAvailability(tables, query, now);
   return [
-    ...alternatives.filter(({ session }) => session === request.session),
-    ...alternatives.filter(({ session }) => session !== request.session),
+    ...freeSlots.filter((slot) => slot.session === session),
+    ...freeSlots.filter((slot) => slot.session !== session),
   ].slice(0, MAX_ALTERNATIVE_COUNT);
 }

@@ -3,6 +3,7 @@ import { getBookingsByDate, HALL_SESSIONS } from "@/lib/availability/slots";
 import { getClientSearchText } from "@/lib/clients/clientSearch";
 import { groupBy, memoizeByIdentity } from "@/lib/collections";
 import { getBusinessDate } from "@/lib/dates";
+import { getMonth } from "@/lib/months";
 import { hasAllTerms, parseSearchTerms } from "@/lib/search";
 import type { Tables } from "@/lib/sync/tables";
 
@@ -69,7 +70,7 @@ export function groupByFilter(bookings: readonly Booking[], now: number): Bookin
 /** Puts a header row before each month of the sorted `bookings`. */
 export function buildListRows(bookings: readonly Booking[]): BookingListRow[] {
   const rows: BookingListRow[] = [];
-  for (const [month, monthBookings] of groupBy(bookings, ({ date }) => date.slice(0, 7))) {
+  for (const [month, monthBookings] of groupBy(bookings, ({ date }) => getMonth(date))) {
     rows.push({
       kind: "month",
       key: month,

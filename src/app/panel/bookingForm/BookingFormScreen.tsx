@@ -1,4 +1,3 @@
-import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Lock from "lucide-react-native/icons/lock";
 import type { ReactNode } from "react";
 import { Controller } from "react-hook-form";
@@ -8,6 +7,7 @@ import type { PanelParamList, PanelScreenProps } from "@/app/navigation/routes";
 import { ClientPicker } from "@/app/panel/clients/components/ClientPicker";
 import { Banner } from "@/components/Banner";
 import { Card } from "@/components/Card";
+import { RejectionBanner } from "@/components/forms/RejectionBanner";
 import { FormTextField } from "@/components/forms/TextField";
 import { useSaveForm } from "@/components/forms/useSaveForm";
 import { Screen } from "@/components/screen/Screen";
@@ -88,14 +88,7 @@ export function BookingFormScreen({
       }
     >
       <ScreenScroll>
-        {rejectedChange?.lastError && (
-          <Banner
-            tone="danger"
-            icon={CircleAlert}
-            title={describeFailure(rejectedChange.lastError)}
-            message={t("bookingForm.rejectedMessage")}
-          />
-        )}
+        <RejectionBanner change={rejectedChange} />
         <Controller
           control={form.control}
           name="client"

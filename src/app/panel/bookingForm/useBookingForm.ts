@@ -5,6 +5,7 @@ import { useForm } from "react-hook-form";
 import type { PanelParamList } from "@/app/navigation/routes";
 import { useResolveClient } from "@/app/panel/clients/clientChoice";
 import { usePriceForm } from "@/app/panel/payments/usePriceForm";
+import { useRejectedFieldErrors } from "@/components/forms/useRejectedFieldErrors";
 import { useNow } from "@/contexts/clock";
 import { useServices } from "@/contexts/services";
 import { useTables } from "@/contexts/store";
@@ -45,13 +46,14 @@ export function useBookingForm(params: PanelParamList["BookingForm"]): BookingFo
       ...buildInitialValues(presetFields ?? {}, draftContext),
       price: priceForm.defaultValue,
     },
+    errors: useRejectedFieldErrors(rejectedChange),
     mode: rejectedChange ? "onChange" : "onSubmit",
   });
   const { trigger } = form;
 
-  // The pull that followed the rejection has brought the records that explain it at its field.
+  // The server names no field for a slot conflict, so the local check places the message.
   useEffect(() => {
-    if (rejectedChange) void trigger();
+    if (rejectedChange) void trigger("session");
   }, [rejectedChange, trigger]);
 
   function buildChanges({ client, price, ...draft }: BookingFormOutput): Change[] {

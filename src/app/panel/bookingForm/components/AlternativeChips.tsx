@@ -1,38 +1,34 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { Chip } from "@/components/Chip";
+import { ChipGroup } from "@/components/ChipGroup";
 import { Field } from "@/components/forms/Field";
-import { Row } from "@/components/layout";
-import { spacing } from "@/constants/theme";
-import type { Alternative } from "@/lib/bookings/alternatives";
+import { useTable } from "@/contexts/store";
+import type { Slot } from "@/lib/availability/slots";
 import { joinDetails } from "@/lib/text";
 
 interface AlternativeChipsProps {
-  alternatives: readonly Alternative[];
-  onSelect: (alternative: Alternative) => void;
+  slots: readonly Slot[];
+  onSelect: (slot: Slot) => void;
 }
 
-export function AlternativeChips({ alternatives, onSelect }: AlternativeChipsProps): ReactNode {
+export function AlternativeChips({ slots, onSelect }: AlternativeChipsProps): ReactNode {
   const { t } = useTranslation();
-  if (alternatives.length === 0) return null;
+  const halls = useTable("halls");
+  if (slots.length === 0) return null;
   return (
     <Field label={t("bookingForm.conflict.alternatives")}>
-      <Row gap={0} canWrap style={styles.chips}>
-        {alternatives.map(({ hall, session }) => (
+      <ChipGroup>
+        {slots.map((slot) => (
           <Chip
-            key={`${hall.id}/${session}`}
-            label={joinDetails([t(`common.session.${session}`), hall.name])}
+            key={`${slot.hallId}/${slot.session}`}
+            label={joinDetails([t(`common.session.${slot.session}`), halls.get(slot.hallId)?.name])}
             isSelected={false}
-            onPress={() => onSelect({ hall, session })}
+            onPress={() => onSelect(slot)}
           />
         ))}
-      </Row>
+      </ChipGroup>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { columnGap: spacing.small },
-});

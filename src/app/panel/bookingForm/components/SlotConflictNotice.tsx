@@ -7,7 +7,8 @@ import { useTranslation } from "react-i18next";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Divider } from "@/components/Divider";
-import { type Alternative, listAlternatives } from "@/lib/bookings/alternatives";
+import type { Slot } from "@/lib/availability/slots";
+import { listAlternativeSlots } from "@/lib/bookings/alternatives";
 import type { DraftContext } from "@/lib/bookings/draft";
 import { findSlotConflict } from "@/lib/bookings/validation";
 
@@ -43,9 +44,9 @@ export function SlotConflictNotice({
     ? conflict.closure.reason
     : tables.clients.get(conflict.booking.clientId)?.name;
 
-  function selectAlternative(alternative: Alternative): void {
-    form.setValue("hallId", alternative.hall.id, { shouldDirty: true });
-    form.setValue("session", alternative.session, { shouldDirty: true });
+  function selectSlot(slot: Slot): void {
+    form.setValue("hallId", slot.hallId, { shouldDirty: true });
+    form.setValue("session", slot.session, { shouldDirty: true });
     if (form.getFieldState("session").invalid) void form.trigger(DEPENDENT_FIELDS);
   }
 
@@ -58,8 +59,8 @@ export function SlotConflictNotice({
         message={cause || undefined}
       />
       <AlternativeChips
-        alternatives={listAlternatives(tables, { hallId, date, session, guestCount }, now)}
-        onSelect={selectAlternative}
+        slots={listAlternativeSlots(tables, { date, session, guestCount }, now)}
+        onSelect={selectSlot}
       />
       {onOpenWaitlist && !isClosed && (
         <Button

@@ -41,7 +41,7 @@ export function BookingCard({
   date,
   title,
   details,
-  trailing = <BookingStatusBadge booking={booking} />,
+  trailing,
   stripeColor,
   footer,
 }: BookingCardProps): ReactNode {
@@ -73,10 +73,13 @@ export function BookingCard({
         </Column>
         <Column gap={spacing.tiny} isFlexible>
           <Row gap={spacing.small}>
-            <Column gap={0} isFlexible>
-              <AppText variant="subheading" numberOfLines={1}>
-                {title ?? clientName}
-              </AppText>
+            <Column gap={2} isFlexible>
+              <Row gap={spacing.small}>
+                <AppText variant="subheading" numberOfLines={2} style={styles.title}>
+                  {title ?? clientName}
+                </AppText>
+                {trailing === undefined && <BookingStatusBadge booking={booking} />}
+              </Row>
               <AppText variant="caption" color="secondaryText" numberOfLines={2}>
                 {details ?? eventDetails}
               </AppText>
@@ -97,5 +100,6 @@ export function BookingCard({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.gap },
+  title: { flex: 1 },
   date: { minWidth: 30 },
 });

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { Chip } from "@/components/Chip";
+import { ChipGroup } from "@/components/ChipGroup";
 import { TextField } from "@/components/forms/TextField";
-import { Column, Row } from "@/components/layout";
+import { Column } from "@/components/layout";
 import { spacing } from "@/constants/theme";
 
 const REASON_KEYS = ["changedMind", "postponed", "otherVenue", "mistake"] as const;
@@ -32,7 +32,7 @@ export function CancellationReasonField({
         error={error}
         returnKeyType="done"
       />
-      <Row gap={0} canWrap style={styles.chips}>
+      <ChipGroup>
         {reasons.map((reason) => (
           <Chip
             key={reason}
@@ -41,11 +41,7 @@ export function CancellationReasonField({
             onPress={() => onChange(reason)}
           />
         ))}
-      </Row>
+      </ChipGroup>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { columnGap: spacing.small },
-});
