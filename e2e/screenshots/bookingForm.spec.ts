@@ -62,8 +62,8 @@ test("correcting a booking that lost its slot offline", async ({ page, saveScree
   await createBooking(owner, { date: FREE_DATE });
   await page.context().setOffline(false);
 
-  await page.getByRole("button", { name: BANNER }).click();
-  await page.getByRole("button", { name: CORRECT }).click();
+  await page.getByRole("button", { name: t("sync.condition.rejected", { count: 1 }) }).click();
+  await page.getByRole("button", { name: t("sync.pending.correct") }).click();
   await expect(page.getByText(t("bookingForm.conflict.booked"))).toBeVisible();
   await saveScreenshot("booking-form-correction");
 });
