@@ -19,7 +19,7 @@ export function Column({
   style,
   ...viewProps
 }: LayoutProps): ReactNode {
-  const layout = { gap, alignItems: align, justifyContent: justify };
+  const layout = { rowGap: gap, columnGap: gap, alignItems: align, justifyContent: justify };
   return <View style={[layout, isFlexible && styles.flexible, style]} {...viewProps} />;
 }
 
