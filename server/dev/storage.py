@@ -1,4 +1,4 @@
-"""The three places in which the development server can keep its data."""
+"""The storage modes of the development server: persistent, temporary and in memory."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
