@@ -14,6 +14,7 @@ export const clients = {
   phone: "Phone",
   noPhone: "No phone number",
   notes: "Notes",
+  showAllNotes: "Show all",
   call: "Call",
   callClient: "Call {{name}}",
   message: "Message",
@@ -42,6 +43,7 @@ export const clients = {
     saved: "Client saved",
   },
   erasure: {
+    section: "Privacy",
     action: "Erase personal data",
     actionHint: "When a client asks to be forgotten",
     title: "Erase this client’s data?",

@@ -1,13 +1,13 @@
 export const closures = {
-  title: "Closed days",
+  title: "Closed dates",
   add: "Close days",
-  emptyTitle: "No closed days",
+  emptyTitle: "No closed dates",
   emptyMessage: "Days closed for repairs, Ramadan or a holiday are listed here.",
   past: "Past",
   dayCount_one: "{{count, number}} day",
   dayCount_other: "{{count, number}} days",
   onlySession: { day: "Daytime only", evening: "Evening only" },
-  reasons: { repairs: "Repairs", ramadan: "Ramadan", holiday: "Holiday", offSeason: "Off season" },
+  reasons: { repairs: "Repairs", ramadan: "Ramadan", holiday: "Holiday" },
   form: {
     hall: "Hall",
     dateFrom: "First day",

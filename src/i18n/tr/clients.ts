@@ -16,6 +16,7 @@ export const clients: typeof english = {
   phone: "Telefon",
   noPhone: "Telefon numarası yok",
   notes: "Notlar",
+  showAllNotes: "Tümünü göster",
   call: "Ara",
   callClient: "Ara: {{name}}",
   message: "Mesaj yaz",
@@ -44,6 +45,7 @@ export const clients: typeof english = {
     saved: "Müşteri kaydedildi",
   },
   erasure: {
+    section: "Gizlilik",
     action: "Kişisel verileri sil",
     actionHint: "Müşteri verilerinin silinmesini isterse",
     title: "Müşterinin verileri silinsin mi?",

@@ -9,7 +9,7 @@ export const closures: typeof english = {
   dayCount_one: "{{count, number}} gün",
   dayCount_other: "{{count, number}} gün",
   onlySession: { day: "Yalnızca gündüz", evening: "Yalnızca akşam" },
-  reasons: { repairs: "Tadilat", ramadan: "Ramazan", holiday: "Bayram", offSeason: "Sezon dışı" },
+  reasons: { repairs: "Tadilat", ramadan: "Ramazan", holiday: "Bayram" },
   form: {
     hall: "Salon",
     dateFrom: "İlk gün",

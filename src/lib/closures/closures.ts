@@ -1,5 +1,6 @@
 import type { HallClosure, Language } from "@/lib/api/types";
 import { type DateStyle, formatDate } from "@/lib/formatting";
+import { getMonth, getYear } from "@/lib/months";
 import { compareKeys } from "@/lib/search";
 import type { Tables } from "@/lib/sync/tables";
 
@@ -22,6 +23,6 @@ export function formatClosurePeriod({ dateFrom, dateTo }: HallClosure, language:
 }
 
 function getFirstDayStyle(dateFrom: string, dateTo: string): DateStyle {
-  if (dateFrom.slice(0, 7) === dateTo.slice(0, 7)) return "day";
-  return dateFrom.slice(0, 4) === dateTo.slice(0, 4) ? "dayMonth" : "date";
+  if (getMonth(dateFrom) === getMonth(dateTo)) return "day";
+  return getYear(dateFrom) === getYear(dateTo) ? "dayMonth" : "date";
 }

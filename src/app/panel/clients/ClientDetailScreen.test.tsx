@@ -66,6 +66,18 @@ it.each([
   expect(screen.queryByRole("button", { name })).toBeNull();
 });
 
+it("shows long notes in full on request", async () => {
+  const notes = "Otopark gerekli.".repeat(20);
+  await renderScreen(ClientDetailScreen, {
+    params,
+    records: { clients: [buildClient({ notes })] },
+  });
+
+  await pressButton("Show all");
+
+  expect(screen.getByText(notes)).not.toHaveProp("numberOfLines", 3);
+});
+
 it("says when the client no longer exists", async () => {
   await renderScreen(ClientDetailScreen, { params, records: { clients: [] } });
 

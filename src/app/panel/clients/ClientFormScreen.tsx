@@ -18,7 +18,7 @@ import { useEditedRecord } from "@/contexts/useEditedRecord";
 import { useRejectedChange } from "@/contexts/useRejectedChange";
 
 import {
-  buildClientChanges,
+  buildClientChange,
   buildClientFormInput,
   buildClientFormSchema,
   type ClientFormValues,
@@ -44,7 +44,7 @@ export function ClientFormScreen({ route, navigation }: PanelScreenProps<"Client
   const title = t(isNew ? "clients.form.newTitle" : "clients.form.editTitle");
 
   async function saveClient(values: ClientFormValues): Promise<void> {
-    const isSaved = await saveForm(buildClientChanges(recordId, initialRecord, values), {
+    const isSaved = await saveForm([buildClientChange(recordId, initialRecord, values)], {
       successMessage: t("clients.form.saved"),
       rejectedChangeId,
     });

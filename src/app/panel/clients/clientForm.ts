@@ -3,14 +3,15 @@ import { z } from "zod";
 import type { Client } from "@/lib/api/types";
 import { formatPhone } from "@/lib/phones";
 import { type Change, pickChangedFields } from "@/lib/sync/changes";
-import { buildErrorOption, nameSchema, notesSchema, phoneSchema } from "@/lib/validation";
+import { nameSchema, notesSchema, phoneSchema } from "@/lib/validation";
 
 export type ClientFormValues = Record<"name" | "phone" | "notes", string>;
 
 const optionalPhoneSchema = z
   .string()
-  .trim()
-  .pipe(z.union([z.literal(""), phoneSchema], buildErrorOption("invalid_phone")));
+  .transform((text) => text.trim() || null)
+  .pipe(phoneSchema.nullable())
+  .transform((phone) => phone ?? "");
 
 /** Only a client who was imported without a phone may be saved without one. */
 export function buildClientFormSchema(
@@ -27,13 +28,12 @@ export function buildClientFormInput({ name, phone, notes }: Partial<Client>): C
   return { name: name ?? "", phone: phone ? formatPhone(phone) : "", notes: notes ?? "" };
 }
 
-export function buildClientChanges(
+export function buildClientChange(
   recordId: string,
   initialClient: Client | undefined,
   values: ClientFormValues,
-): Change[] {
-  if (!initialClient) return [{ entity: "clients", op: "create", recordId, payload: values }];
+): Change {
+  if (!initialClient) return { entity: "clients", op: "create", recordId, payload: values };
   const payload = pickChangedFields({ ...initialClient, phone: initialClient.phone ?? "" }, values);
-  if (Object.keys(payload).length === 0) return [];
-  return [{ entity: "clients", op: "update", recordId, payload }];
+  return { entity: "clients", op: "update", recordId, payload };
 }

@@ -39,5 +39,5 @@ it.each([
 it("says when no day is closed", async () => {
   await renderScreen(ClosuresScreen);
 
-  expect(screen.getByRole("heading", { name: "No closed days" })).toBeOnTheScreen();
+  expect(screen.getByRole("heading", { name: "No closed dates" })).toBeOnTheScreen();
 });

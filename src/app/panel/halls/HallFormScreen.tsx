@@ -23,7 +23,7 @@ import { listActiveHalls } from "@/lib/halls";
 import { BlockingBookings } from "./components/BlockingBookings";
 import { HallFields } from "./components/HallFields";
 import {
-  buildHallChanges,
+  buildHallChange,
   buildHallFormInput,
   type HallEditorOutput,
   hallEditorSchema,
@@ -54,7 +54,7 @@ export function HallFormScreen({ route, navigation }: PanelScreenProps<"HallForm
   const isOverLimit = !archived && otherHalls.length >= MAX_HALL_COUNT;
 
   async function saveHall(values: HallEditorOutput): Promise<void> {
-    const isSaved = await saveForm(buildHallChanges(recordId, initialRecord, values), {
+    const isSaved = await saveForm([buildHallChange(recordId, initialRecord, values)], {
       successMessage: t("halls.saved"),
       rejectedChangeId,
     });

@@ -27,16 +27,15 @@ export function buildHallFormInput(hall: Partial<Hall>): HallFormInput {
   };
 }
 
-export function buildHallChanges(
+export function buildHallChange(
   recordId: string,
   initialHall: Hall | undefined,
   values: HallEditorOutput,
-): Change[] {
+): Change {
   if (!initialHall) {
     const { name, capacity, sessions } = values;
-    return [{ entity: "halls", op: "create", recordId, payload: { name, capacity, sessions } }];
+    return { entity: "halls", op: "create", recordId, payload: { name, capacity, sessions } };
   }
   const payload = pickChangedFields(initialHall, values);
-  if (Object.keys(payload).length === 0) return [];
-  return [{ entity: "halls", op: "update", recordId, payload }];
+  return { entity: "halls", op: "update", recordId, payload };
 }

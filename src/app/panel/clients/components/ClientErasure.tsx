@@ -7,6 +7,8 @@ import { usePanelNavigation } from "@/app/navigation/routes";
 import { Banner } from "@/components/Banner";
 import { ListCard } from "@/components/ListCard";
 import { ListRow } from "@/components/ListRow";
+import { SectionTitle } from "@/components/SectionTitle";
+import { Column } from "@/components/layout";
 import { useConfirm } from "@/components/sheets/useConfirm";
 import { useLocalState, useSyncEngine, useSyncStatus } from "@/contexts/store";
 import { useToast } from "@/contexts/toast";
@@ -64,15 +66,18 @@ export function ClientErasure({ client: { id, name } }: { client: Client }): Rea
     return <Banner tone="danger" icon={UserX} title={t("clients.erasure.inProgress")} isBusy />;
   }
   return (
-    <ListCard>
-      <ListRow
-        icon={UserX}
-        title={t("clients.erasure.action")}
-        subtitle={t("clients.erasure.actionHint")}
-        isDestructive
-        hasChevron={false}
-        onPress={startErasure}
-      />
-    </ListCard>
+    <Column>
+      <SectionTitle title={t("clients.erasure.section")} isInset />
+      <ListCard>
+        <ListRow
+          icon={UserX}
+          title={t("clients.erasure.action")}
+          subtitle={t("clients.erasure.actionHint")}
+          isDestructive
+          hasChevron={false}
+          onPress={startErasure}
+        />
+      </ListCard>
+    </Column>
   );
 }

@@ -6,6 +6,7 @@ import { AppText } from "@/components/AppText";
 import { Avatar } from "@/components/Avatar";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
+import { ExpandableText } from "@/components/ExpandableText";
 import { SectionTitle } from "@/components/SectionTitle";
 import { Column, Row } from "@/components/layout";
 import { spacing } from "@/constants/theme";
@@ -41,7 +42,7 @@ export function ClientProfile({ client }: { client: Client }): ReactNode {
       {client.notes !== "" && (
         <Card>
           <SectionTitle title={t("clients.notes")} />
-          <AppText selectable>{client.notes}</AppText>
+          <ExpandableText text={client.notes} />
         </Card>
       )}
     </>

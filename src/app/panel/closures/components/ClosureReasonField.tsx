@@ -4,12 +4,12 @@ import { useTranslation } from "react-i18next";
 
 import { Card } from "@/components/Card";
 import { Chip } from "@/components/Chip";
+import { ChipGroup } from "@/components/ChipGroup";
 import { TextField } from "@/components/forms/TextField";
-import { Row } from "@/components/layout";
 
 import type { ClosureFormValues } from "../closureForm";
 
-const COMMON_REASONS = ["repairs", "ramadan", "holiday", "offSeason"] as const;
+const COMMON_REASONS = ["repairs", "ramadan", "holiday"] as const;
 
 export function ClosureReasonField({
   control,
@@ -29,7 +29,7 @@ export function ClosureReasonField({
         error={fieldState.error?.message}
         returnKeyType="done"
       />
-      <Row gap={6} canWrap>
+      <ChipGroup>
         {reasons.map((reason) => (
           <Chip
             key={reason}
@@ -38,7 +38,7 @@ export function ClosureReasonField({
             onPress={() => field.onChange(reason)}
           />
         ))}
-      </Row>
+      </ChipGroup>
     </Card>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { BookingStatusBadge } from "@/app/panel/bookings/components/BookingStatusBadge";
 import { useSlotDetails } from "@/app/panel/halls/useSlotDetails";
 import { AppText } from "@/components/AppText";
 import { IconAvatar } from "@/components/Avatar";
 import { Badge } from "@/components/Badge";
 import { Column, Row } from "@/components/layout";
+import { SLOT_TONES } from "@/components/slotAppearance";
 import { SESSION_ICONS } from "@/constants/icons";
 import { useFormatters } from "@/contexts/useFormatters";
 import type { Waitlist } from "@/lib/waitlist/entries";
@@ -24,14 +24,10 @@ export function SlotHeading({ waitlist: { slot, slotState } }: { waitlist: Waitl
           {details}
         </AppText>
       </Column>
-      {"booking" in slotState ? (
-        <BookingStatusBadge booking={slotState.booking} />
-      ) : (
-        <Badge
-          tone={slotState.status === "free" ? "action" : "neutral"}
-          label={t(`common.slotStatus.${slotState.status}`)}
-        />
-      )}
+      <Badge
+        tone={SLOT_TONES[slotState.status]}
+        label={t(`common.slotStatus.${slotState.status}`)}
+      />
     </Row>
   );
 }

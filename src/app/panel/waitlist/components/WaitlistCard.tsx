@@ -4,26 +4,18 @@ import { usePanelNavigation } from "@/app/navigation/routes";
 import { Card } from "@/components/Card";
 import { Divider } from "@/components/Divider";
 import { Touchable } from "@/components/Touchable";
-import type { ColorName } from "@/constants/theme";
-import type { SlotStatus } from "@/lib/availability/slots";
+import { MARKER_COLORS } from "@/components/slotAppearance";
 import type { Waitlist } from "@/lib/waitlist/entries";
 
 import { SlotHeading } from "./SlotHeading";
 import { WaitlistEntryRow } from "./WaitlistEntryRow";
 
-const STRIPE_COLORS: Record<SlotStatus, ColorName> = {
-  free: "action",
-  option: "optionMarker",
-  booked: "bookedMarker",
-  closed: "closedMarker",
-  notOffered: "onFreeMarker",
-};
-
 export function WaitlistCard({ waitlist }: { waitlist: Waitlist }): ReactNode {
   const navigation = usePanelNavigation();
   const { slot, slotState, entries } = waitlist;
+  const isSlotFree = slotState.status === "free";
   return (
-    <Card stripeColor={STRIPE_COLORS[slotState.status]}>
+    <Card stripeColor={isSlotFree ? "action" : MARKER_COLORS[slotState.status].background}>
       <Touchable
         onPress={() => navigation.navigate("Day", { date: slot.date, hallId: slot.hallId })}
       >
@@ -31,7 +23,7 @@ export function WaitlistCard({ waitlist }: { waitlist: Waitlist }): ReactNode {
       </Touchable>
       <Divider />
       {entries.map((entry) => (
-        <WaitlistEntryRow key={entry.id} entry={entry} isSlotFree={slotState.status === "free"} />
+        <WaitlistEntryRow key={entry.id} entry={entry} isSlotFree={isSlotFree} />
       ))}
     </Card>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useClientName } from "@/app/panel/clients/useClientName";
 import { SyncBadge } from "@/app/panel/sync/components/SyncBadge";
 import { AppText } from "@/components/AppText";
+import { ExpandableText } from "@/components/ExpandableText";
 import { IconButton } from "@/components/IconButton";
 import { TextButton } from "@/components/TextButton";
 import { Column, Row } from "@/components/layout";
@@ -20,18 +21,18 @@ export function WaitlistEntryRow(options: EntryOptions): ReactNode {
   const { canBook, openBookingForm, openMenu } = useEntryActions(options);
 
   return (
-    <Row gap={spacing.tiny}>
+    <Row gap={spacing.tiny} align="flex-start">
       <Column gap={0} isFlexible>
         <AppText variant="bodyStrong" numberOfLines={2}>
           {name}
         </AppText>
-        <AppText variant="caption" color="secondaryText" numberOfLines={3}>
+        <AppText variant="caption" color="secondaryText">
           {joinDetails([
             t(`common.eventType.${eventType}`),
             guestCount !== null && t("common.guestCount", { count: guestCount }),
-            notes,
           ])}
         </AppText>
+        {notes !== "" && <ExpandableText text={notes} variant="caption" />}
         <Row>
           <SyncBadge recordId={id} />
         </Row>
