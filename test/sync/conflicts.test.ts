@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
+import { runInThisContext } from "node:vm";
 
 import { HOUR_MS, SECOND_MS } from "@/constants/time";
-import { addDays } from "@/lib/dates";
+import { addDays, getBusinessDate } from "@/lib/dates";
+import { formatDate } from "@/lib/formatting";
 
 import type { TestDevice } from "./TestDevice";
 import { TestServer } from "./TestServer";
@@ -162,4 +164,24 @@ it("sends a change that waited for the trial after `telli activate`", async () =
   await phone.requestSync();
 
   expect((await business.fetchTables()).clients.has(client.recordId)).toBe(true);
+});
+
+describe("phones in different time zones", () => {
+  // Jest gives each test file a copy of `process.env`, and only the original sets the time zone.
+  const processEnv: NodeJS.ProcessEnv = runInThisContext("process.env");
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  afterEach(() => void (processEnv.TZ = timeZone));
+
+  it("shows 3 July, picked at 00:30 in Istanbul, as 3 July in Los Angeles", async () => {
+    const pickedAt = `${new Date().getFullYear() + 1}-07-03T00:30:00+03:00`;
+    processEnv.TZ = "Europe/Istanbul";
+    await phone.saveChanges(business.buildBooking({ date: getBusinessDate(pickedAt) }));
+
+    processEnv.TZ = "America/Los_Angeles";
+    await otherPhone.requestSync();
+
+    const bookings = [...otherPhone.state.tables.bookings.values()];
+    expect(new Date(pickedAt).getDate()).toBe(2);
+    expect(bookings.map(({ date }) => formatDate(date, "dayMonth", "en"))).toEqual(["3 July"]);
+  });
 });

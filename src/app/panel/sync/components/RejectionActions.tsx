@@ -29,7 +29,7 @@ export function RejectionActions({ change }: { change: PendingChange }): ReactNo
         <Button
           label={t("sync.pending.correct")}
           icon={Pencil}
-          onPress={() => navigation.navigate(correctionRoute)}
+          onPress={() => navigation.navigate(correctionRoute.name, correctionRoute.params)}
         />
       )}
       {!correctionRoute && booking && (

@@ -1,6 +1,6 @@
+import { describeSlot } from "@/app/panel/notifications/reminderTexts";
 import { getCurrentLanguage, i18n } from "@/i18n";
 import type { Booking, HallClosure, Payment } from "@/lib/api/types";
-import type { Slot } from "@/lib/availability/slots";
 import { memoizeByIdentity } from "@/lib/collections";
 import { formatAmount, formatDate } from "@/lib/formatting";
 import type { LocalState } from "@/lib/sync/LocalStore";
@@ -8,6 +8,7 @@ import { applyPendingChanges } from "@/lib/sync/applyPendingChanges";
 import type { Change, PendingChange } from "@/lib/sync/changes";
 import { findBookingId } from "@/lib/sync/syncStates";
 import type { Tables } from "@/lib/sync/tables";
+import { joinDetails } from "@/lib/text";
 
 import { getChangeKind } from "./changeKinds";
 import { describeFields, getClientName } from "./fields";
@@ -91,15 +92,9 @@ function listDetails(change: Change, tables: Tables): (string | undefined)[] {
   }
 }
 
-function describeSlot({ hallId, date, session }: Slot, tables: Tables): string {
-  const day = formatDate(date, "shortDate", getCurrentLanguage());
-  const parts = [day, i18n.t(`common.session.${session}`), tables.halls.get(hallId)?.name];
-  return parts.filter(Boolean).join(" · ");
-}
-
 function describeEvent(event: Pick<Booking, "eventType"> & { guestCount: number }): string {
   const guests = i18n.t("common.guestCount", { count: event.guestCount });
-  return `${i18n.t(`common.eventType.${event.eventType}`)} · ${guests}`;
+  return joinDetails([i18n.t(`common.eventType.${event.eventType}`), guests]);
 }
 
 function describePeriod({ dateFrom, dateTo }: HallClosure): string {
@@ -109,5 +104,5 @@ function describePeriod({ dateFrom, dateTo }: HallClosure): string {
 
 function describePayment({ amount, method }: Payment): string {
   const formattedAmount = formatAmount(amount, getCurrentLanguage());
-  return method ? `${formattedAmount} · ${i18n.t(`payments.method.${method}`)}` : formattedAmount;
+  return joinDetails([formattedAmount, method && i18n.t(`payments.method.${method}`)]);
 }
