@@ -44,6 +44,8 @@ class ProcessStorage extends FakeStorage {
 export class TestDevice {
   readonly storedValues = new Map<string, string>();
   readonly network = new FakeNetwork();
+  /** The body of each write that the server has executed, whether or not its response arrived. */
+  readonly executedBodies: object[] = [];
   /** What happens to the next requests. Any further request is delivered. */
   requestOutcomes: RequestOutcome[] = [];
   signOutCause: SignOutCause | null = null;
@@ -134,7 +136,10 @@ export class TestDevice {
   private async sendRequest(storage: ProcessStorage, request: Request, init: RequestInit) {
     const outcome = storage.isKilled ? "lostRequest" : this.requestOutcomes.shift();
     if (outcome === "lostRequest") throw new TypeError("the request was lost");
+    const body = await request.clone().text();
     const response = await fetch(request, init);
+    // The server answers 204 to a repeated request, which it does not execute.
+    if (body && response.ok && response.status !== 204) this.executedBodies.push(JSON.parse(body));
     if (outcome !== "lostResponse" && this.network.isOnline) return response;
     await response.arrayBuffer();
     throw new TypeError("the response was lost");

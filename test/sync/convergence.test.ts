@@ -52,6 +52,12 @@ function expectOnlyRejectionsQueued({ state: { queue, tables } }: TestDevice) {
   }
 }
 
+/** The history cannot show this, because it omits an update that changes no value. */
+function expectNoRepeatedWrite(device: TestDevice) {
+  const markers = device.executedBodies.flatMap(listMarkers);
+  expect(markers).toEqual([...new Set(markers)]);
+}
+
 async function listAppliedMarkers(business: TestBusiness, { bookings }: Tables) {
   const histories = await Promise.all([...bookings.keys()].map((id) => business.fetchHistory(id)));
   return histories.flat().flatMap((entry) => listMarkers(entry.newValues));
@@ -77,6 +83,7 @@ async function checkSchedule(business: TestBusiness, steps: Step[]) {
   expectNoDoubleBooking(tables);
   expectNoOverpayment(tables);
   devices.forEach(expectOnlyRejectionsQueued);
+  devices.forEach(expectNoRepeatedWrite);
   const appliedMarkers = await listAppliedMarkers(business, tables);
   const markers = [...appliedMarkers, ...devices.flatMap(listQueuedMarkers)];
   expect(markers.sort()).toEqual([...runner.expectedMarkers].sort());

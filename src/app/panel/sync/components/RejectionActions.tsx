@@ -1,3 +1,4 @@
+import { CommonActions } from "@react-navigation/native";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -29,7 +30,11 @@ export function RejectionActions({ change }: { change: PendingChange }): ReactNo
         <Button
           label={t("sync.pending.correct")}
           icon={Pencil}
-          onPress={() => navigation.navigate(correctionRoute.name, correctionRoute.params)}
+          onPress={() =>
+            navigation.dispatch(
+              CommonActions.navigate(correctionRoute.name, correctionRoute.params),
+            )
+          }
         />
       )}
       {!correctionRoute && booking && (
