@@ -73,7 +73,7 @@ export const bookings: typeof english = {
     chooseSlot: "Başka seans seç",
   },
   cancel: {
-    title: "Rezervasyon iptal edilsin mi?",
+    title: "İptal edilsin mi?",
     message: "Seans boşa çıkar. Başkasına verilmediği sürece rezervasyonu yeniden açabilirsiniz.",
     reason: "İptal nedeni",
     reasonPlaceholder: "Yazın ya da aşağıdan seçin",

@@ -14,7 +14,6 @@ import { Screen } from "@/components/screen/Screen";
 import { ScreenScroll } from "@/components/screen/ScreenScroll";
 import { MissingRecordState } from "@/components/states";
 import { usePermissions } from "@/contexts/membership";
-import { describeFailure } from "@/i18n/errorMessages";
 
 import { BookingFormFooter } from "./components/BookingFormFooter";
 import { EventFields } from "./components/EventFields";

@@ -3,10 +3,9 @@ import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/AppText";
+import { FieldRow } from "@/components/forms/FieldRow";
 import { SelectField } from "@/components/forms/SelectField";
 import { FormTextField } from "@/components/forms/TextField";
-import { Row } from "@/components/layout";
-import { spacing } from "@/constants/theme";
 import { useTable } from "@/contexts/store";
 import { useFormatters } from "@/contexts/useFormatters";
 import { EVENT_TYPES } from "@/lib/bookings/eventTypes";
@@ -20,13 +19,12 @@ export function EventFields({ form: { control } }: { form: BookingForm }): React
   const hall = useTable("halls").get(useWatch({ control, name: "hallId" }));
 
   return (
-    <Row align="flex-start" gap={spacing.small}>
+    <FieldRow>
       <SelectField
         label={t("bookingForm.eventType")}
         options={EVENT_TYPES.map((value) => ({ value, label: t(`common.eventType.${value}`) }))}
         value={eventType.value}
         onChange={eventType.onChange}
-        isFlexible
       />
       <FormTextField
         control={control}
@@ -41,8 +39,7 @@ export function EventFields({ form: { control } }: { form: BookingForm }): React
             </AppText>
           )
         }
-        isFlexible
       />
-    </Row>
+    </FieldRow>
   );
 }

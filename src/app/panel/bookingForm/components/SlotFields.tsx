@@ -2,13 +2,12 @@ import type { ReactNode } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { SegmentedControl } from "@/components/SegmentedControl";
 import { DateField } from "@/components/forms/DateField";
 import { FieldErrorText } from "@/components/forms/Field";
+import { FieldRow } from "@/components/forms/FieldRow";
 import { SelectField } from "@/components/forms/SelectField";
-import { Row } from "@/components/layout";
-import { SegmentedControl } from "@/components/SegmentedControl";
 import { SESSION_ICONS } from "@/constants/icons";
-import { spacing } from "@/constants/theme";
 import { useToday } from "@/contexts/clock";
 import { useTable } from "@/contexts/store";
 import { HALL_SESSIONS } from "@/lib/availability/slots";
@@ -36,14 +35,13 @@ export function SlotFields({ form: { control } }: { form: BookingForm }): ReactN
 
   return (
     <>
-      <Row align="flex-start" gap={spacing.small}>
+      <FieldRow>
         <SelectField
           label={t("bookingForm.hall")}
           options={selectableHalls.map(({ id, name }) => ({ value: id, label: name }))}
           value={hallId.field.value}
           onChange={selectHall}
           error={hallId.fieldState.error?.message}
-          isFlexible
         />
         <DateField
           label={t("bookingForm.date")}
@@ -52,9 +50,8 @@ export function SlotFields({ form: { control } }: { form: BookingForm }): ReactN
           minimumDate={today}
           maximumDate={getLatestEventDate(today)}
           error={date.fieldState.error?.message}
-          isFlexible
         />
-      </Row>
+      </FieldRow>
       <SegmentedControl
         label={t("bookingForm.session")}
         options={HALL_SESSIONS.map((value) => ({

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { DateField } from "@/components/forms/DateField";
 import { SegmentedControl } from "@/components/SegmentedControl";
+import { DateField } from "@/components/forms/DateField";
 import { useToday } from "@/contexts/clock";
 import type { Booking, BookingStatus } from "@/lib/api/types";
 import { clampExpiryDate } from "@/lib/bookings/optionExpiry";

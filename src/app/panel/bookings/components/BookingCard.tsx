@@ -18,6 +18,7 @@ import { getEffectiveStatus } from "@/lib/bookings/status";
 import { joinDetails } from "@/lib/text";
 
 import { STATUS_STYLES } from "../statusStyles";
+
 import { BookingStatusBadge } from "./BookingStatusBadge";
 
 interface BookingCardProps {
@@ -75,9 +76,11 @@ export function BookingCard({
           <Row gap={spacing.small}>
             <Column gap={2} isFlexible>
               <Row gap={spacing.small}>
-                <AppText variant="subheading" numberOfLines={2} style={styles.title}>
-                  {title ?? clientName}
-                </AppText>
+                <Column isFlexible>
+                  <AppText variant="subheading" numberOfLines={2}>
+                    {title ?? clientName}
+                  </AppText>
+                </Column>
                 {trailing === undefined && <BookingStatusBadge booking={booking} />}
               </Row>
               <AppText variant="caption" color="secondaryText" numberOfLines={2}>
@@ -100,6 +103,5 @@ export function BookingCard({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.gap },
-  title: { flex: 1 },
   date: { minWidth: 30 },
 });

@@ -7,8 +7,8 @@ import { ClientContactRow } from "@/app/panel/clients/components/ClientContactRo
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { Divider } from "@/components/Divider";
-import { Column, Row } from "@/components/layout";
 import { SectionTitle } from "@/components/SectionTitle";
+import { Column, Row } from "@/components/layout";
 import { spacing } from "@/constants/theme";
 import { useNow, useToday } from "@/contexts/clock";
 import { useFormatters } from "@/contexts/useFormatters";

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
-import { Column } from "@/components/layout";
 import { SectionTitle } from "@/components/SectionTitle";
+import { Column } from "@/components/layout";
 import { spacing } from "@/constants/theme";
 
 export function NotesCard({ notes }: { notes: string }): ReactNode {
