@@ -1,0 +1,24 @@
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+import type { CodeRequest } from "@/lib/auth/mailedCodes";
+
+/** These parameters hold a password and a token: never persist or log this navigator's state. */
+export type AuthParamList = {
+  SignIn: undefined;
+  SignUp: { email: string; hasInvite: boolean };
+  ForgotPassword: { email: string };
+  Code: { codeRequest: CodeRequest; challengeId: string; isPasswordReset: boolean };
+  NewPassword: { token: string };
+
+  Name: undefined;
+  Welcome: undefined;
+  CreateBusiness: undefined;
+  JoinBusiness: undefined;
+
+  Privacy: undefined;
+};
+
+export type AuthScreenProps<Name extends keyof AuthParamList> = NativeStackScreenProps<
+  AuthParamList,
+  Name
+>;
