@@ -3,7 +3,7 @@ import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import CalendarX from "lucide-react-native/icons/calendar-x";
 import Lock from "lucide-react-native/icons/lock";
 import Pencil from "lucide-react-native/icons/pencil";
-import UtensilsCrossed from "lucide-react-native/icons/utensils-crossed";
+import Utensils from "lucide-react-native/icons/utensils";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -20,7 +20,7 @@ const PERMISSION_ICONS: Record<PermissionName, LucideIcon> = {
   canCreateBooking: CalendarPlus,
   canEditBooking: Pencil,
   canCancelBooking: CalendarX,
-  canManagePackages: UtensilsCrossed,
+  canManagePackages: Utensils,
 };
 
 interface PermissionSwitchesProps {
