@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { HALL_SESSIONS } from "@/lib/availability/slots";
 import { getBusinessDate } from "@/lib/dates";
-import { getMonthRange, listDates } from "@/lib/months";
+import { getMonth, getMonthRange, listDates } from "@/lib/months";
 
 import { getButton, getField, openApp, openFromMenu, t } from "../support/app";
 import {
@@ -32,7 +32,8 @@ test("check 1: a new business has an all-free calendar and 15 trial days", async
 
   await submitBusiness(page);
 
-  for (const date of listDates(getMonthRange(getBusinessDate(Date.now())))) {
+  const month = getMonth(getBusinessDate(Date.now()));
+  for (const date of listDates(getMonthRange(month))) {
     for (const session of HALL_SESSIONS) await expectSessionStatus(page, date, session, "free");
   }
   await openFromMenu(page, "Settings");

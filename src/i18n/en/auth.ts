@@ -85,5 +85,6 @@ export const auth = {
     description: "Ask the owner for a code. They create it on the Team screen.",
     code: "Invite code",
     submit: "Join",
+    trialExpired: "This business’s trial has ended. Ask the owner to activate it.",
   },
 };

@@ -87,5 +87,7 @@ export const auth: typeof english = {
     description: "Kodu işletme sahibinden isteyin. Ekip ekranından oluşturabilir.",
     code: "Katılım kodu",
     submit: "Katıl",
+    trialExpired:
+      "Bu işletmenin deneme süresi bitmiş. İşletme sahibinden etkinleştirmesini isteyin.",
   },
 };

@@ -44,9 +44,11 @@ export function createAuthStore({
     signOutCause: null,
 
     async loadCredentials() {
-      // A keystore that cannot decrypt its value, as after a device restore, means signed out.
-      const json = await secureStorage.getItem(CREDENTIALS_KEY).catch(() => null);
-      const stored: unknown = JSON.parse(json ?? "null");
+      // An unreadable value, as after a device restore, means signed out.
+      const stored = await secureStorage
+        .getItem(CREDENTIALS_KEY)
+        .then((json): unknown => JSON.parse(json ?? "null"))
+        .catch(() => null);
       set({ isLoaded: true, credentials: isCredentials(stored) ? stored : null });
     },
 

@@ -9,6 +9,7 @@ import { FormTextField } from "@/components/forms/TextField";
 import { useFormRequest } from "@/components/forms/useFormRequest";
 import { fonts } from "@/constants/typography";
 import { useAuth } from "@/contexts/auth";
+import { describeFailure } from "@/i18n/errorMessages";
 import { readBody } from "@/lib/api/apiClient";
 import { ApiError } from "@/lib/api/errors";
 import { inviteCodeSchema } from "@/lib/auth/schemas";
@@ -30,9 +31,12 @@ export function JoinBusinessScreen(): ReactNode {
       const { token } = await readBody(apiClient.POST("/invites/accept", { body }));
       await signIn(token);
     } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
       // The server also refuses a code that this user's own earlier attempt has consumed.
-      if (error instanceof ApiError) await refreshAccount();
-      throw error;
+      await refreshAccount();
+      const isTrialExpired = error.failure.code === "trial_expired";
+      const message = isTrialExpired ? t("auth.join.trialExpired") : describeFailure(error.failure);
+      form.setError("code", { message });
     }
   });
 
