@@ -54,6 +54,19 @@ test("check 6: a payment of 70,000 brings the balance to 0", async ({ page }) =>
   await expect.poll(() => fetchBookingMoney(owner, bookingId)).toMatchObject({ balance: 0 });
 });
 
+test("digits typed in the middle of an amount stay in order", async ({ page }) => {
+  await openPricedBooking(page, "owner");
+  await getButton(page, "Add payment").click();
+  const amountField = getField(page, "Amount");
+  await amountField.pressSequentially("100");
+  await amountField.press("ArrowLeft");
+  await amountField.press("ArrowLeft");
+
+  await page.keyboard.type("0234");
+
+  await expect(amountField).toHaveValue("1,023,400");
+});
+
 test("a payment whose response was lost counts once", async ({ page }) => {
   const { owner, bookingId } = await openPricedBooking(page, "owner");
   await page.route(

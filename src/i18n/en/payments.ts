@@ -62,7 +62,7 @@ export const payments = {
       title: "Record refund",
       fillAmount: "Full refund",
       date: "Refunded on",
-      result: "Left with you after this refund",
+      result: "Kept after this refund",
       save: "Save refund",
       saved: "Refund saved",
     },

@@ -1,9 +1,8 @@
 import type { Booking } from "@/lib/api/types";
-import { getEffectiveStatus } from "@/lib/bookings/status";
 import { groupBy, memoizeByIdentity } from "@/lib/collections";
 import type { Tables } from "@/lib/sync/tables";
 
-import { summarizeBookings } from "./summary";
+import { summarizeBookings, type SummarizedBooking } from "./summary";
 
 export interface Due {
   booking: Booking;
@@ -13,9 +12,9 @@ export interface Due {
   dueDate: string;
 }
 
-const listOpenBalances = memoizeByIdentity((tables: Tables): Due[] => {
+const listOpenBalances = memoizeByIdentity((bookings: SummarizedBooking[]): Due[] => {
   const dues: Due[] = [];
-  for (const { booking, summary } of summarizeBookings(tables)) {
+  for (const { booking, summary } of bookings) {
     const { balance, nextDueDate } = summary;
     if (balance === null || balance <= 0) continue;
     dues.push({ booking, balance, nextDueDate, dueDate: nextDueDate ?? booking.date });
@@ -29,10 +28,8 @@ export function sortByDate<Item>(items: Item[], getDate: (item: Item) => string)
 }
 
 /** Lists the balances of all bookings that are not cancelled, earliest `dueDate` first. */
-export function listDues(tables: Tables, now: number): Due[] {
-  return listOpenBalances(tables).filter(
-    ({ booking }) => getEffectiveStatus(booking, now) !== "cancelled",
-  );
+export function listDues(tables: Tables, now: number): readonly Due[] {
+  return listOpenBalances(summarizeBookings(tables, now).active);
 }
 
 export function filterOverdue(dues: readonly Due[], today: string): Due[] {

@@ -1,7 +1,6 @@
 /** The figures and lists of the Payments screen. A month is a string such as "2027-06". */
 
 import type { Booking } from "@/lib/api/types";
-import { getEffectiveStatus } from "@/lib/bookings/status";
 import { getMonth } from "@/lib/months";
 import type { Tables } from "@/lib/sync/tables";
 
@@ -45,8 +44,8 @@ export function sumDuesByPeriod(dues: readonly Due[], today: string): Record<Due
 /** Leaves out cancelled bookings. */
 export function sumByEventMonth(tables: Tables, now: number): Map<string, MonthTotals> {
   const totalsByMonth = new Map<string, MonthTotals>();
-  for (const { booking, summary } of summarizeBookings(tables)) {
-    if (summary.balance === null || getEffectiveStatus(booking, now) === "cancelled") continue;
+  for (const { booking, summary } of summarizeBookings(tables, now).active) {
+    if (summary.balance === null) continue;
     const month = getMonth(booking.date);
     const totals = totalsByMonth.get(month) ?? { paidAmount: 0, balance: 0 };
     totals.paidAmount += summary.paidAmount;
@@ -58,10 +57,9 @@ export function sumByEventMonth(tables: Tables, now: number): Map<string, MonthT
 
 /** Lists upcoming bookings from the nearest, then past ones from the latest. */
 export function listUnpricedBookings(tables: Tables, now: number, today: string): Booking[] {
-  const unpricedBookings = summarizeBookings(tables)
-    .filter(({ summary }) => summary.totalAmount === null)
-    .map(({ booking }) => booking)
-    .filter((booking) => getEffectiveStatus(booking, now) !== "cancelled");
+  const unpricedBookings = summarizeBookings(tables, now)
+    .active.filter(({ summary }) => summary.totalAmount === null)
+    .map(({ booking }) => booking);
   const bookings = sortByDate(unpricedBookings, (booking) => booking.date);
   return [
     ...bookings.filter((booking) => booking.date >= today),
@@ -70,8 +68,7 @@ export function listUnpricedBookings(tables: Tables, now: number, today: string)
 }
 
 export function listUndecidedRefunds(tables: Tables, now: number): SummarizedBooking[] {
-  return summarizeBookings(tables).filter(
-    ({ booking, summary }) =>
-      getEffectiveStatus(booking, now) === "cancelled" && isRefundUndecided(summary),
+  return summarizeBookings(tables, now).cancelled.filter(({ summary }) =>
+    isRefundUndecided(summary),
   );
 }

@@ -1,4 +1,5 @@
 import type { Booking, Payment } from "@/lib/api/types";
+import { getEffectiveStatus } from "@/lib/bookings/status";
 import { groupBy, memoizeByIdentity } from "@/lib/collections";
 import type { Tables } from "@/lib/sync/tables";
 
@@ -50,12 +51,28 @@ export interface SummarizedBooking {
   summary: MoneySummary;
 }
 
-export const summarizeBookings = memoizeByIdentity((tables: Tables): SummarizedBooking[] =>
-  Array.from(tables.bookings.values(), (booking) => ({
-    booking,
-    summary: getMoneySummary(tables, booking.id),
-  })),
-);
+interface BookingGroups {
+  active: SummarizedBooking[];
+  /** Includes options that have expired. */
+  cancelled: SummarizedBooking[];
+}
+
+const cachedGroups = new WeakMap<Tables, { now: number; groups: BookingGroups }>();
+
+/** Every total and list starts from this result, so it is cached until `tables` or `now` changes. */
+export function summarizeBookings(tables: Tables, now: number): BookingGroups {
+  const cacheEntry = cachedGroups.get(tables);
+  if (cacheEntry?.now === now) return cacheEntry.groups;
+
+  const groups: BookingGroups = { active: [], cancelled: [] };
+  for (const booking of tables.bookings.values()) {
+    const isCancelled = getEffectiveStatus(booking, now) === "cancelled";
+    const group = isCancelled ? groups.cancelled : groups.active;
+    group.push({ booking, summary: getMoneySummary(tables, booking.id) });
+  }
+  cachedGroups.set(tables, { now, groups });
+  return groups;
+}
 
 export function hasOpenBalance({ balance }: MoneySummary): boolean {
   return balance !== null && balance > 0;

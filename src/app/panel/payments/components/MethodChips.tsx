@@ -17,7 +17,7 @@ interface MethodChipsProps {
 export function MethodChips({ label, value, onChange }: MethodChipsProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Row role="radiogroup" aria-label={label} gap={spacing.tiny} canWrap>
+    <Row role="radiogroup" aria-label={label} gap={spacing.small} canWrap>
       {PAYMENT_METHODS.map((method) => (
         <Chip
           key={method}
