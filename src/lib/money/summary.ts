@@ -1,40 +1,51 @@
 import type { Booking, Payment } from "@/lib/api/types";
 import { getEffectiveStatus } from "@/lib/bookings/status";
-import { groupBy, memoizeByIdentity } from "@/lib/collections";
+import { memoizeByIdentity } from "@/lib/collections";
 import type { Tables } from "@/lib/sync/tables";
 
 import { getNetAmount } from "./payments";
 
-export interface MoneySummary {
-  /** Null while the booking has no price, as `balance` is. */
-  totalAmount: number | null;
-  balance: number | null;
+interface PaymentTotals {
+  payments: Payment[];
   /** Payments less refunds, without voided ones. */
   paidAmount: number;
   depositAmount: number;
-  nextDueDate: string | null;
-  isRefundDecided: boolean;
-  payments: readonly Payment[];
 }
 
-const groupPaymentsByBooking = memoizeByIdentity((payments: Tables["payments"]) =>
-  groupBy(payments.values(), (payment) => payment.bookingId),
-);
+export interface MoneySummary extends PaymentTotals {
+  /** Null while the booking has no price, as `balance` is. */
+  totalAmount: number | null;
+  balance: number | null;
+  nextDueDate: string | null;
+  isRefundDecided: boolean;
+}
+
+const NO_PAYMENTS: PaymentTotals = { payments: [], paidAmount: 0, depositAmount: 0 };
+
+const sumPaymentsByBooking = memoizeByIdentity((payments: Tables["payments"]) => {
+  const totalsByBooking = new Map<string, PaymentTotals>();
+  for (const payment of payments.values()) {
+    let totals = totalsByBooking.get(payment.bookingId);
+    if (!totals) {
+      totals = { payments: [], paidAmount: 0, depositAmount: 0 };
+      totalsByBooking.set(payment.bookingId, totals);
+    }
+    const netAmount = getNetAmount(payment);
+    totals.payments.push(payment);
+    totals.paidAmount += netAmount;
+    if (payment.kind === "deposit") totals.depositAmount += netAmount;
+  }
+  return totalsByBooking;
+});
 
 export function getMoneySummary(
   tables: Pick<Tables, "bookingMoney" | "payments">,
   bookingId: string,
 ): MoneySummary {
   const money = tables.bookingMoney.get(bookingId);
-  const payments = groupPaymentsByBooking(tables.payments).get(bookingId) ?? [];
+  const { payments, paidAmount, depositAmount } =
+    sumPaymentsByBooking(tables.payments).get(bookingId) ?? NO_PAYMENTS;
   const totalAmount = money?.totalAmount ?? null;
-  let paidAmount = 0;
-  let depositAmount = 0;
-  for (const payment of payments) {
-    const netAmount = getNetAmount(payment);
-    paidAmount += netAmount;
-    if (payment.kind === "deposit") depositAmount += netAmount;
-  }
   return {
     totalAmount,
     balance: totalAmount === null ? null : totalAmount - paidAmount,
