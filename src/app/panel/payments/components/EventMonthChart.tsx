@@ -13,8 +13,8 @@ import { useNow, useToday } from "@/contexts/clock";
 import { useTables } from "@/contexts/store";
 import { useColors } from "@/contexts/theme";
 import { useFormatters } from "@/contexts/useFormatters";
-import { addMonths, getMonth } from "@/lib/months";
 import { sumByEventMonth } from "@/lib/money/overview";
+import { addMonths, getMonth } from "@/lib/months";
 
 import { MonthBar } from "./MonthBar";
 
