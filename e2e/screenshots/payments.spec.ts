@@ -64,6 +64,14 @@ test("offline payment and its correction", async ({ page, context, saveScreensho
 
   await page.getByRole("button", { name: t("payments.kind.final") }).click();
   await saveScreenshot("payment-detail-pending");
+
+  await getButton(page, t("common.close")).click();
+  await createDeposit(owner, bookingId, 20_000_00);
+  await context.setOffline(false);
+  await page.getByRole("button", { name: t("bookings.detail.failedChange") }).click();
+  await page.getByRole("button", { name: t("sync.pending.correct") }).click();
+  await expect(getField(page, t("payments.amount"))).toBeVisible();
+  await saveScreenshot("payment-form-rejected");
 });
 
 test("payment detail and void", async ({ page, saveScreenshot }) => {
