@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import { addDays, getBusinessDate } from "@/lib/dates";
 
 import type { PreviewOptions } from "../../dev/preview/types";
+
 import { getButton, getField, t } from "./app";
 import { startBooking } from "./calendar";
 

@@ -9,6 +9,7 @@ import { useTables } from "@/contexts/store";
 import { listActiveReminders } from "@/lib/reminders/reminders";
 
 import { useNotificationPermission } from "../useNotificationPermission";
+
 import { ReminderRow } from "./ReminderRow";
 import { ReminderSummary } from "./ReminderSummary";
 

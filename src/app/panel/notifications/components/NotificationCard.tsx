@@ -17,6 +17,7 @@ import { findSubject } from "@/lib/notifications/subjects";
 
 import { NOTIFICATION_STYLES } from "../kindStyles";
 import { useOpenSubject } from "../useOpenSubject";
+
 import { SubjectDetails } from "./SubjectDetails";
 
 interface NotificationCardProps {

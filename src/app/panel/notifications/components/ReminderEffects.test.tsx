@@ -1,7 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 
-import type { Change } from "@/lib/sync/changes";
 import type { SyncEngine } from "@/lib/sync/SyncEngine";
+import type { Change } from "@/lib/sync/changes";
 import type { NotificationData } from "@/services/types";
 import { createFakeServices } from "@test/createFakeServices";
 import { pressButton } from "@test/interactions";
@@ -15,6 +15,7 @@ import {
 import { renderScreen } from "@test/renderScreen";
 
 import { REBUILD_DELAY_MS } from "../useReminderSchedule";
+
 import { ReminderEffects } from "./ReminderEffects";
 
 const RECORDS = { bookings: [buildBooking()] };
