@@ -8,7 +8,7 @@ export const trial: typeof english = {
   active: "Aktif",
   endsAt: "Bitiş: {{date}}",
   warningTitle_one: "Deneme sürenizin son günü",
-  warningTitle_other: "Deneme süreniz {{count}} gün sonra bitiyor",
+  warningTitle_other: "Deneme {{count}} gün sonra bitiyor",
   warningMessage: "Devam etmek için desteğe yazın.",
   readOnlyTitle: "Deneme bitti: düzenleme kapalı",
   readOnlyMessage: "Kayıtlarınız duruyor. Desteğe yazın.",

@@ -96,3 +96,14 @@ it("lists as active the reminders within their lead time, nearest first", () => 
 
   expect(reminders.map(({ booking }) => booking.date)).toEqual(["2027-06-08", "2027-06-10"]);
 });
+
+it("lists an active payment reminder before a nearer event", () => {
+  const tables = buildTables({
+    bookings: [buildBooking({ date: "2027-06-08" })],
+    bookingMoney: [buildBookingMoney({ nextDueDate: "2027-06-09" })],
+  });
+
+  const reminders = listActiveReminders(tables, buildMember(), NOW);
+
+  expect(reminders.map(({ kind }) => kind)).toEqual(["payment", "event"]);
+});

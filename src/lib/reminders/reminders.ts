@@ -3,7 +3,7 @@ import { getTimezoneOffset } from "date-fns-tz/getTimezoneOffset";
 import { BUSINESS_TIME_ZONE, DAY_MS, HOUR_MS } from "@/constants/time";
 import type { Booking, Member } from "@/lib/api/types";
 import { getEffectiveStatus } from "@/lib/bookings/status";
-import { getBusinessDate } from "@/lib/dates";
+import { addDays, getBusinessDate } from "@/lib/dates";
 import { listDues } from "@/lib/money/dues";
 import type { Tables } from "@/lib/sync/tables";
 
@@ -12,6 +12,7 @@ const REMINDER_TIME_OF_DAY_MS = 9 * HOUR_MS;
 // Istanbul has no daylight saving time, and a look-up for each booking would be slow.
 const UTC_OFFSET_MS = getTimezoneOffset(BUSINESS_TIME_ZONE, new Date());
 
+/** In order of urgency: options and payments need a call to the client. */
 export const REMINDER_KINDS = ["option", "payment", "event"] as const;
 export type ReminderKind = (typeof REMINDER_KINDS)[number];
 
@@ -24,6 +25,13 @@ export interface Reminder {
   triggerAt: number;
   /** The option's expiry, or the last millisecond of the event's or payment's day. */
   endsAt: number;
+}
+
+interface ReminderQuery {
+  tables: Tables;
+  member: Member;
+  now: number;
+  lastTriggerDate?: string;
 }
 
 function buildDateReminder(
@@ -42,22 +50,34 @@ function buildDateReminder(
   };
 }
 
-function listEventReminders(tables: Tables, leadDays: number, now: number): Reminder[] {
+/** Selects the dates from today on whose reminder triggers by `lastTriggerDate`, if given. */
+function createDateFilter(
+  { now, lastTriggerDate }: ReminderQuery,
+  leadDays: number,
+): (date: string) => boolean {
   const today = getBusinessDate(now);
-  return [...tables.bookings.values()]
-    .filter((booking) => booking.status === "booked" && booking.date >= today)
+  if (lastTriggerDate === undefined) return (date) => date >= today;
+  const lastDate = addDays(lastTriggerDate, leadDays);
+  return (date) => date >= today && date <= lastDate;
+}
+
+function listEventReminders(query: ReminderQuery, leadDays: number): Reminder[] {
+  const isSelected = createDateFilter(query, leadDays);
+  return [...query.tables.bookings.values()]
+    .filter((booking) => booking.status === "booked" && isSelected(booking.date))
     .map((booking) => buildDateReminder("event", booking, booking.date, leadDays));
 }
 
-function listPaymentReminders(tables: Tables, leadDays: number, now: number): Reminder[] {
-  const today = getBusinessDate(now);
-  return listDues(tables, now)
-    .filter(({ dueDate }) => dueDate >= today)
+function listPaymentReminders(query: ReminderQuery, leadDays: number): Reminder[] {
+  if (query.member.role !== "owner") return [];
+  const isSelected = createDateFilter(query, leadDays);
+  return listDues(query.tables, query.now)
+    .filter(({ dueDate }) => isSelected(dueDate))
     .map(({ booking, dueDate }) => buildDateReminder("payment", booking, dueDate, leadDays))
     .filter(({ booking, triggerAt }) => getEffectiveStatus(booking, triggerAt) !== "cancelled");
 }
 
-function listOptionReminders(tables: Tables, leadHours: number, now: number): Reminder[] {
+function listOptionReminders({ tables, now }: ReminderQuery, leadHours: number): Reminder[] {
   const reminders: Reminder[] = [];
   for (const booking of tables.bookings.values()) {
     if (booking.status !== "option" || booking.optionExpiresAt === null) continue;
@@ -75,20 +95,25 @@ function listOptionReminders(tables: Tables, leadHours: number, now: number): Re
   return reminders;
 }
 
-/** Lists every reminder of `member` whose deadline is still ahead, in no particular order. */
-export function listReminders(tables: Tables, member: Member, now: number): Reminder[] {
-  const setting = tables.reminderSettings.get(member.id);
+function queryReminders(query: ReminderQuery): Reminder[] {
+  const setting = query.tables.reminderSettings.get(query.member.id);
   if (!setting) return [];
   return [
-    ...listOptionReminders(tables, setting.optionLeadHours, now),
-    ...(member.role === "owner" ? listPaymentReminders(tables, setting.paymentLeadDays, now) : []),
-    ...listEventReminders(tables, setting.eventLeadDays, now),
+    ...listOptionReminders(query, setting.optionLeadHours),
+    ...listPaymentReminders(query, setting.paymentLeadDays),
+    ...listEventReminders(query, setting.eventLeadDays),
   ];
 }
 
-/** Lists the reminders whose lead time has begun, nearest deadline first. */
+/** Lists every reminder of `member` whose deadline is still ahead, in no particular order. */
+export function listReminders(tables: Tables, member: Member, now: number): Reminder[] {
+  return queryReminders({ tables, member, now });
+}
+
+/** Lists the reminders whose lead time has begun, by kind and then by deadline. */
 export function listActiveReminders(tables: Tables, member: Member, now: number): Reminder[] {
-  return listReminders(tables, member, now)
+  const reminders = queryReminders({ tables, member, now, lastTriggerDate: getBusinessDate(now) })
     .filter((reminder) => reminder.triggerAt <= now)
     .sort((first, second) => first.endsAt - second.endsAt);
+  return REMINDER_KINDS.flatMap((kind) => reminders.filter((reminder) => reminder.kind === kind));
 }

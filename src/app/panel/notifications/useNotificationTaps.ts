@@ -26,18 +26,27 @@ export function useNotificationTaps(): void {
     else navigation.popTo("Main", { screen: "Calendar" });
   }
 
+  /** A push can arrive before the sync that brings its record. The list is shown until then. */
   async function openPush(data: NotificationData): Promise<void> {
-    // A push can arrive before the sync that brings its record.
-    const sync = syncLoop.requestSync();
-    if (!findSubject(getTables(), data)) await sync;
-    const subject = findSubject(getTables(), data);
-    if (subject) openSubject(subject);
+    const cachedSubject = findSubject(getTables(), data);
+    if (cachedSubject) openSubject(cachedSubject);
     else navigation.navigate("Notifications");
 
-    await sync;
-    // Marking it as read while others are unread would hide the earlier ones.
+    // On a cold start this effect runs before the provider's effect that starts the sync loop.
+    await Promise.resolve();
+    await syncLoop.requestSync();
+
+    const syncedSubject = findSubject(getTables(), data);
+    const isListOpen = navigation.getState().routes.at(-1)?.name === "Notifications";
+    if (!cachedSubject && syncedSubject && isListOpen) openSubject(syncedSubject);
+    if (cachedSubject) await markAsRead(data.notificationId);
+  }
+
+  /** Does nothing while others are unread, because a read notification covers the earlier ones. */
+  async function markAsRead(notificationId: string | undefined): Promise<void> {
     const table = getTables().notifications;
-    if (listUnreadNotifications(table).every(({ id }) => id === data.notificationId)) {
+    const unreadIds = listUnreadNotifications(table).map(({ id }) => id);
+    if (unreadIds.length === 1 && unreadIds[0] === notificationId) {
       await saveChanges(buildReadChanges(table));
     }
   }

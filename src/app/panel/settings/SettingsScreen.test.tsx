@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { PREFERENCES_KEY } from "@/lib/preferences";
 import type { NotificationPermission } from "@/services/types";
@@ -51,6 +51,20 @@ it("offers neither lead times nor import after the trial", async () => {
   await renderScreen(SettingsScreen, { records });
 
   expect(screen.queryAllByRole("button", { name: /before|Import/ })).toEqual([]);
+});
+
+it("still exports after the trial", async () => {
+  const { services } = await renderScreen(SettingsScreen, {
+    records: { businesses: [buildBusiness({ status: "expired" })] },
+    responses: {
+      "GET /sync": { cursor: "cursor", hasMore: false, isReset: false, changes: {} },
+      "GET /exports/workbook": new Response("workbook"),
+    },
+  });
+
+  await pressButton("Export to Excel");
+
+  await waitFor(() => expect(services.sharing.shareWorkbook).toHaveBeenCalledTimes(1));
 });
 
 it("hides the owner's rows from staff", async () => {

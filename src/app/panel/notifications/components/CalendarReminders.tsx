@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ListCard } from "@/components/ListCard";
@@ -19,7 +19,7 @@ const PAGE_SIZE = 20;
 /** One line that expands into the reminders. It starts expanded if the phone cannot notify. */
 export function CalendarReminders(): ReactNode {
   const { t } = useTranslation();
-  const tables = useTables();
+  const tables = useDeferredValue(useTables());
   const member = useMember();
   const now = useNow();
   const { permission = "granted" } = useNotificationPermission();

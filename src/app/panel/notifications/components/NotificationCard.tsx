@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/AppText";
 import { IconAvatar } from "@/components/Avatar";
-import { Badge } from "@/components/Badge";
 import { Card } from "@/components/Card";
 import { Column, Row } from "@/components/layout";
 import { spacing, toneColors } from "@/constants/theme";
@@ -44,16 +43,11 @@ export function NotificationCard({ notification, isNew }: NotificationCardProps)
             </Column>
             <Timestamp instant={notification.createdAt} />
           </Row>
-          <Row align="flex-start" gap={spacing.small}>
-            <Column gap={0} isFlexible>
-              {subject ? (
-                <SubjectDetails notification={notification} subject={subject} />
-              ) : (
-                <AppText color="secondaryText">{t("notifications.missingRecord")}</AppText>
-              )}
-            </Column>
-            {isNew && <Badge tone="action" label={t("notifications.unread")} />}
-          </Row>
+          {subject ? (
+            <SubjectDetails notification={notification} subject={subject} isNew={isNew} />
+          ) : (
+            <AppText color="secondaryText">{t("notifications.missingRecord")}</AppText>
+          )}
         </Column>
       </Row>
     </Card>

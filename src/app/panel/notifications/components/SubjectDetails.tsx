@@ -3,6 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { useClientName } from "@/app/panel/clients/useClientName";
 import { AppText } from "@/components/AppText";
+import { Badge } from "@/components/Badge";
+import { Column, Row } from "@/components/layout";
 import { useTables } from "@/contexts/store";
 import { useFormatters } from "@/contexts/useFormatters";
 import type { Notification } from "@/lib/api/types";
@@ -13,9 +15,10 @@ import { describeSlot } from "../reminderTexts";
 interface SubjectDetailsProps {
   notification: Notification;
   subject: NotificationSubject;
+  isNew: boolean;
 }
 
-export function SubjectDetails({ notification, subject }: SubjectDetailsProps): ReactNode {
+export function SubjectDetails({ notification, subject, isNew }: SubjectDetailsProps): ReactNode {
   const { t } = useTranslation();
   const { formatInstant } = useFormatters();
   const tables = useTables();
@@ -25,9 +28,14 @@ export function SubjectDetails({ notification, subject }: SubjectDetailsProps): 
 
   return (
     <>
-      <AppText variant="subheading" numberOfLines={1}>
-        {clientName}
-      </AppText>
+      <Row>
+        <Column isFlexible>
+          <AppText variant="subheading" numberOfLines={1}>
+            {clientName}
+          </AppText>
+        </Column>
+        {isNew && <Badge tone="action" label={t("notifications.unread")} />}
+      </Row>
       <AppText variant="caption" color="secondaryText" numberOfLines={2}>
         {entity === "offers"
           ? record.packages.find(({ id }) => id === record.chosenPackageId)?.name

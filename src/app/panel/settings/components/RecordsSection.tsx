@@ -1,18 +1,22 @@
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
+import Download from "lucide-react-native/icons/download";
 import FileUp from "lucide-react-native/icons/file-up";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
 
 import { usePanelNavigation } from "@/app/navigation/routes";
+import { useExportWorkbook } from "@/app/panel/imports/useExportWorkbook";
 import { ListCard } from "@/components/ListCard";
 import { ListRow } from "@/components/ListRow";
 import { SectionTitle } from "@/components/SectionTitle";
 import { usePermissions } from "@/contexts/membership";
+import { useColors } from "@/contexts/theme";
 
 export function RecordsSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = usePanelNavigation();
-  const { canManageBusiness } = usePermissions();
+  const { isOwner, canManageBusiness } = usePermissions();
 
   return (
     <>
@@ -25,6 +29,7 @@ export function RecordsSection(): ReactNode {
             onPress={() => navigation.navigate("Import")}
           />
         )}
+        {isOwner && <ExportRow />}
         <ListRow
           icon={CloudUpload}
           title={t("settings.pendingChanges")}
@@ -32,5 +37,25 @@ export function RecordsSection(): ReactNode {
         />
       </ListCard>
     </>
+  );
+}
+
+function ExportRow(): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { shareWorkbook, isDownloading } = useExportWorkbook();
+
+  return (
+    <ListRow
+      icon={Download}
+      title={t("settings.export")}
+      trailing={
+        isDownloading && (
+          <ActivityIndicator aria-label={t("common.loading")} color={colors.action} />
+        )
+      }
+      hasChevron={false}
+      onPress={shareWorkbook}
+    />
   );
 }
