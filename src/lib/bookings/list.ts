@@ -20,6 +20,8 @@ export const BOOKING_FILTERS = [
 
 export type BookingFilter = (typeof BOOKING_FILTERS)[number];
 
+const LATEST_FIRST_FILTERS: readonly BookingFilter[] = ["all", "completed", "cancelled"];
+
 export type BookingsByFilter = Record<BookingFilter, Booking[]>;
 
 export type BookingListRow =
@@ -51,20 +53,24 @@ export function searchBookings(
   });
 }
 
-/** `bookings` must be chronological. Filters that include past events start with the latest date. */
+/** `bookings` must be chronological. */
 export function groupByFilter(bookings: readonly Booking[], now: number): BookingsByFilter {
   const today = getBusinessDate(now);
-  const bookingsByStatus = groupBy(bookings, (booking) => getEffectiveStatus(booking, now));
-  return {
-    all: [...bookings].reverse(),
-    upcoming: bookings.filter(
-      (booking) => booking.date >= today && getEffectiveStatus(booking, now) !== "cancelled",
-    ),
-    option: bookingsByStatus.get("option") ?? [],
-    booked: bookingsByStatus.get("booked") ?? [],
-    completed: bookingsByStatus.get("completed")?.reverse() ?? [],
-    cancelled: bookingsByStatus.get("cancelled")?.reverse() ?? [],
+  const groups: BookingsByFilter = {
+    all: [...bookings],
+    upcoming: [],
+    option: [],
+    booked: [],
+    completed: [],
+    cancelled: [],
   };
+  for (const booking of bookings) {
+    const status = getEffectiveStatus(booking, now);
+    groups[status].push(booking);
+    if (status !== "cancelled" && booking.date >= today) groups.upcoming.push(booking);
+  }
+  for (const filter of LATEST_FIRST_FILTERS) groups[filter].reverse();
+  return groups;
 }
 
 /** Puts a header row before each month of the sorted `bookings`. */
