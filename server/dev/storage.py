@@ -75,7 +75,11 @@ def open_memory_storage() -> Iterator[Storage]:
     with TemporaryDirectory() as upload_directory:
         yield Storage(
             database_url=MEMORY_DATABASE_URL,
-            database=Database(shared_sessionmaker, shared_sessionmaker),
+            database=Database(
+                shared_sessionmaker,
+                shared_sessionmaker,
+                discard_query_plans=lambda db_session: None,
+            ),
             change_notifier=InProcessChangeNotifier(),
             upload_directory=Path(upload_directory),
         )
