@@ -1,1 +1,20 @@
-export const business = {};
+export const business = {
+  title: "Business profile",
+  previewHint: "Clients see these details on your cards, offers and contracts.",
+  name: "Business name",
+  phone: "Phone",
+  address: "Address",
+  save: "Save profile",
+  saved: "Profile saved",
+  offline: "Changing the profile needs a connection.",
+  logo: {
+    add: "Add a logo",
+    replace: "Change logo",
+    hint: "PNG or JPEG, up to 10 MB. A light logo on a clear background looks best.",
+    saved: "Logo saved",
+    remove: "Remove logo",
+    removeTitle: "Remove the logo?",
+    removeMessage: "Your cards and open offers will show only the business name.",
+    removed: "Logo removed",
+  },
+};

@@ -1,3 +1,22 @@
 import type { business as english } from "../en/business";
 
-export const business: typeof english = {};
+export const business: typeof english = {
+  title: "İşletme bilgileri",
+  previewHint: "Müşteriler bu bilgileri kartlarda, tekliflerde ve sözleşmelerde görür.",
+  name: "İşletme adı",
+  phone: "Telefon",
+  address: "Adres",
+  save: "Bilgileri kaydet",
+  saved: "Bilgiler kaydedildi",
+  offline: "Bilgileri değiştirmek için internet bağlantısı gerekir.",
+  logo: {
+    add: "Logo ekle",
+    replace: "Logoyu değiştir",
+    hint: "PNG ya da JPEG, en fazla 10 MB. En iyisi, zemini saydam ve açık renkli bir logo.",
+    saved: "Logo kaydedildi",
+    remove: "Logoyu kaldır",
+    removeTitle: "Logo kaldırılsın mı?",
+    removeMessage: "Kartlarda ve açık tekliflerde yalnızca işletme adı görünecek.",
+    removed: "Logo kaldırıldı",
+  },
+};
