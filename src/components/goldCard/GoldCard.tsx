@@ -35,7 +35,10 @@ export function GoldCard({ content, language }: GoldCardProps): ReactNode {
   return (
     <GoldFrame>
       <Letterhead name={business.name} logoId={business.logoId} />
-      <AppText role="heading" style={isTitleLong ? cardTextStyles.smallTitle : cardTextStyles.title}>
+      <AppText
+        role="heading"
+        style={isTitleLong ? cardTextStyles.smallTitle : cardTextStyles.title}
+      >
         {name}
       </AppText>
       <DividerOrnament />

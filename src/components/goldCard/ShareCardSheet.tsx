@@ -22,7 +22,11 @@ interface ShareCardSheetProps extends GoldCardProps {
 }
 
 /** A dialog that shows a card exactly as it is then shared, as an image. */
-export function ShareCardSheet({ content, language, isPriceOptional }: ShareCardSheetProps): ReactNode {
+export function ShareCardSheet({
+  content,
+  language,
+  isPriceOptional,
+}: ShareCardSheetProps): ReactNode {
   const { t } = useTranslation();
   const { sharing } = useServices();
   const { hideDialog } = useDialog();
@@ -44,12 +48,18 @@ export function ShareCardSheet({ content, language, isPriceOptional }: ShareCard
   return (
     <Sheet
       title={t("packages.share.title")}
-      footer={<Button label={t("packages.share.confirm")} icon={Share2} isFlexible onPress={shareImage} />}
+      footer={
+        <Button label={t("packages.share.confirm")} icon={Share2} isFlexible onPress={shareImage} />
+      }
       onClose={hideDialog}
     >
       {isPriceOptional && content.pricePerGuest !== null && (
         <ListCard isMuted>
-          <SwitchRow title={t("packages.share.showPrice")} value={isPriceShown} onChange={setIsPriceShown} />
+          <SwitchRow
+            title={t("packages.share.showPrice")}
+            value={isPriceShown}
+            onChange={setIsPriceShown}
+          />
         </ListCard>
       )}
       <View style={styles.clip}>

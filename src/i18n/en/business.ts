@@ -1,12 +1,12 @@
 export const business = {
-  title: "Business profile",
+  title: "Business details",
   previewHint: "Clients see these details on your cards, offers and contracts.",
   name: "Business name",
   phone: "Phone",
   address: "Address",
-  save: "Save profile",
-  saved: "Profile saved",
-  offline: "Changing the profile needs a connection.",
+  save: "Save details",
+  saved: "Details saved",
+  offline: "Changing these details needs a connection.",
   logo: {
     add: "Add a logo",
     replace: "Change logo",

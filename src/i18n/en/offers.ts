@@ -1,11 +1,17 @@
 export const offers = {
   status: { sent: "Sent", chosen: "Chosen", expired: "Expired", revoked: "Revoked" },
-  message_one: "Hello {{client}}, here is the menu that we prepared for you:\n{{url}}\n\n{{business}}",
+  statusMessage: {
+    sent: "Waiting for the client’s choice",
+    chosen: "Prefers {{name}}",
+    expired: "The link expired without a choice",
+    revoked: "The link no longer opens",
+  },
+  message_one:
+    "Hello {{client}}, here is the menu that we prepared for you:\n{{url}}\n\n{{business}}",
   message_other:
     "Hello {{client}}, we prepared {{count}} menus for you. Have a look and mark the one you prefer:\n{{url}}\n\n{{business}}",
   list: {
     all: "All",
-    choice: "Prefers {{name}}",
     sentOn: "Sent {{date}}",
     openUntil: "open until {{date}}",
     emptyTitle: "No offers yet",
@@ -16,7 +22,6 @@ export const offers = {
   },
   send: {
     title: "Send offer",
-    client: "Client",
     packages: "Packages",
     packagesHint: "Choose up to {{limit}}. The client sees them in this order.",
     noPrice: "no price",
@@ -36,9 +41,6 @@ export const offers = {
   },
   detail: {
     title: "Offer",
-    waiting: "Waiting for the client’s choice",
-    expired: "The link expired without a choice",
-    revoked: "The link no longer opens",
     sentAt: "Sent on",
     chosenAt: "Chosen on",
     expiresAt: "Open until",

@@ -1,13 +1,24 @@
 import type { offers as english } from "../en/offers";
 
 export const offers: typeof english = {
-  status: { sent: "Gönderildi", chosen: "Seçildi", expired: "Süresi doldu", revoked: "Geri çekildi" },
-  message_one: "Merhaba {{client}}, sizin için hazırladığımız menüyü buradan inceleyebilirsiniz:\n{{url}}\n\n{{business}}",
+  status: {
+    sent: "Gönderildi",
+    chosen: "Seçildi",
+    expired: "Süresi doldu",
+    revoked: "Geri çekildi",
+  },
+  statusMessage: {
+    sent: "Müşterinin seçimi bekleniyor",
+    chosen: "Tercihi: {{name}}",
+    expired: "Seçim yapılmadan süresi doldu",
+    revoked: "Bağlantı artık açılmıyor",
+  },
+  message_one:
+    "Merhaba {{client}}, sizin için hazırladığımız menüyü buradan inceleyebilirsiniz:\n{{url}}\n\n{{business}}",
   message_other:
     "Merhaba {{client}}, sizin için {{count}} menü hazırladık. İnceleyip beğendiğinizi işaretleyebilirsiniz:\n{{url}}\n\n{{business}}",
   list: {
     all: "Tümü",
-    choice: "Tercihi: {{name}}",
     sentOn: "Gönderim {{date}}",
     openUntil: "son gün {{date}}",
     emptyTitle: "Henüz teklif yok",
@@ -18,7 +29,6 @@ export const offers: typeof english = {
   },
   send: {
     title: "Teklif gönder",
-    client: "Müşteri",
     packages: "Paketler",
     packagesHint: "En fazla {{limit}} paket seçin. Müşteri bu sırayla görür.",
     noPrice: "fiyatı yok",
@@ -32,15 +42,13 @@ export const offers: typeof english = {
     noPhone: "Bu müşterinin telefonu kayıtlı değil; uygulamayı ve alıcıyı siz seçeceksiniz.",
     offline: "Teklif göndermek için internet bağlantısı gerekir.",
     unsyncedTitle: "Teklif gönderilmedi",
-    unsyncedMessage: "Müşteri, rezervasyon ya da paketlerdeki bir değişiklik henüz sunucuya ulaşmadı.",
+    unsyncedMessage:
+      "Müşteri, rezervasyon ya da paketlerdeki bir değişiklik henüz sunucuya ulaşmadı.",
     noPackagesTitle: "Teklif edilecek paket yok",
     noPackagesMessage: "Teklif, paket kartlarından oluşur. İlk paketinizi hazırlayın.",
   },
   detail: {
     title: "Teklif",
-    waiting: "Müşterinin seçimi bekleniyor",
-    expired: "Seçim yapılmadan süresi doldu",
-    revoked: "Bağlantı artık açılmıyor",
     sentAt: "Gönderim",
     chosenAt: "Seçim",
     expiresAt: "Son gün",

@@ -5,7 +5,11 @@ import { compareKeys } from "@/lib/search";
 import type { Tables } from "@/lib/sync/tables";
 
 /** Lists the offer's own booking or, if it has none or that one is cancelled, its client's active ones. */
-export function listOfferBookings(offer: Offer, bookings: Tables["bookings"], now: number): Booking[] {
+export function listOfferBookings(
+  offer: Offer,
+  bookings: Tables["bookings"],
+  now: number,
+): Booking[] {
   const ownBooking = bookings.get(offer.bookingId ?? "");
   if (ownBooking && getEffectiveStatus(ownBooking, now) !== "cancelled") return [ownBooking];
   return [...bookings.values()]
@@ -21,7 +25,12 @@ interface TotalInput {
 }
 
 /** Returns `guestCount` × `pricePerGuest`, or null if that is zero, already saved or not allowed. */
-export function suggestNewTotal({ guestCount, pricePerGuest, totalAmount, paidAmount }: TotalInput): number | null {
+export function suggestNewTotal({
+  guestCount,
+  pricePerGuest,
+  totalAmount,
+  paidAmount,
+}: TotalInput): number | null {
   const amount = guestCount * pricePerGuest;
   const isAllowed = amount > 0 && amount >= paidAmount && amount <= MAX_AMOUNT;
   return isAllowed && amount !== totalAmount ? amount : null;

@@ -29,7 +29,9 @@ export async function createOffer(syncEngine: SyncEngine, body: OfferRequest): P
 }
 
 function findUnsentDependency({ localStore }: SyncEngine, body: OfferRequest): Change | undefined {
-  return listUnsentChanges(localStore.state.getState().queue).find((change) => isOfferDependency(change, body));
+  return listUnsentChanges(localStore.state.getState().queue).find((change) =>
+    isOfferDependency(change, body),
+  );
 }
 
 function isOfferDependency({ entity, op, recordId }: Change, body: OfferRequest): boolean {

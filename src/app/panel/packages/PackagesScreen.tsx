@@ -45,9 +45,20 @@ export function PackagesScreen(): ReactNode {
 
   const footer = canManagePackages && (
     <>
-      <Button label={t("packages.add")} icon={Plus} variant={canSendOffer ? "secondary" : "primary"} isFlexible onPress={() => openEditor()} />
+      <Button
+        label={t("packages.add")}
+        icon={Plus}
+        variant={canSendOffer ? "secondary" : "primary"}
+        isFlexible
+        onPress={() => openEditor()}
+      />
       {canSendOffer && (
-        <Button label={t("offers.send.title")} icon={Send} isFlexible onPress={() => navigation.navigate("SendOffer", {})} />
+        <Button
+          label={t("offers.send.title")}
+          icon={Send}
+          isFlexible
+          onPress={() => navigation.navigate("SendOffer", {})}
+        />
       )}
     </>
   );

@@ -17,10 +17,12 @@ export const packageFormSchema = z
     name: nameSchema,
     pricePerGuest: optionalAmountSchema,
     items: z.array(z.object({ text: buildTextSchema(MAX_MENU_ITEM_LENGTH) })),
-    newItem: z.string().refine(
-      (text) => parseMenuItems(text).every((item) => item.length <= MAX_MENU_ITEM_LENGTH),
-      buildErrorOption("too_long", MAX_MENU_ITEM_LENGTH),
-    ),
+    newItem: z
+      .string()
+      .refine(
+        (text) => parseMenuItems(text).every((item) => item.length <= MAX_MENU_ITEM_LENGTH),
+        buildErrorOption("too_long", MAX_MENU_ITEM_LENGTH),
+      ),
     notes: notesSchema,
   })
   .refine(({ items, newItem }) => listItemTexts(items, newItem).length > 0, {
@@ -31,7 +33,10 @@ export const packageFormSchema = z
     path: ["newItem"],
     error: () => i18n.t("packages.items.tooMany", { limit: MAX_MENU_ITEM_COUNT }),
   })
-  .transform(({ items, newItem, ...fields }): CardContent => ({ ...fields, items: listItemTexts(items, newItem) }));
+  .transform(({ items, newItem, ...fields }): CardContent => ({
+    ...fields,
+    items: listItemTexts(items, newItem),
+  }));
 
 type PackageFormInput = z.input<typeof packageFormSchema>;
 export type PackageForm = UseFormReturn<PackageFormInput, unknown, CardContent>;
@@ -41,7 +46,10 @@ export function listItemTexts(items: { text: string }[], newItem = ""): string[]
   return [...texts, ...parseMenuItems(newItem)];
 }
 
-export function buildPackageFormInput(content: Partial<CardContent>, language: Language): PackageFormInput {
+export function buildPackageFormInput(
+  content: Partial<CardContent>,
+  language: Language,
+): PackageFormInput {
   return {
     name: content.name ?? "",
     pricePerGuest: formatAmountText(content.pricePerGuest ?? null, language),
@@ -54,7 +62,11 @@ export function buildPackageFormInput(content: Partial<CardContent>, language: L
 type PackageFields = Omit<CardContent, "pricePerGuest">;
 
 /** `initialFields` is undefined for a new package. */
-export function buildPackageChange(recordId: string, initialFields: PackageFields | undefined, fields: PackageFields): Change {
+export function buildPackageChange(
+  recordId: string,
+  initialFields: PackageFields | undefined,
+  fields: PackageFields,
+): Change {
   if (!initialFields) return { entity: "packages", op: "create", recordId, payload: fields };
   const payload = pickChangedFields(initialFields, fields);
   return { entity: "packages", op: "update", recordId, payload };

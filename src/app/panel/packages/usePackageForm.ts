@@ -13,7 +13,12 @@ import { useRejectedChange } from "@/contexts/useRejectedChange";
 import { type CardContent, findCardContent, findQueuedPrice } from "@/lib/packages/packages";
 import type { PendingChange } from "@/lib/sync/changes";
 
-import { buildPackageChange, buildPackageFormInput, type PackageForm, packageFormSchema } from "./packageForm";
+import {
+  buildPackageChange,
+  buildPackageFormInput,
+  type PackageForm,
+  packageFormSchema,
+} from "./packageForm";
 
 export type PackageEditorParams = PanelParamList["PackageEditor"];
 
@@ -23,7 +28,11 @@ interface PackageFormState {
   savePackage: () => Promise<void>;
 }
 
-export function usePackageForm({ packageId, sourcePackageId, rejectedChangeId }: PackageEditorParams): PackageFormState {
+export function usePackageForm({
+  packageId,
+  sourcePackageId,
+  rejectedChangeId,
+}: PackageEditorParams): PackageFormState {
   const { t } = useTranslation();
   const { language } = useFormatters();
   const navigation = usePanelNavigation();
@@ -34,13 +43,20 @@ export function usePackageForm({ packageId, sourcePackageId, rejectedChangeId }:
   const { recordId, isNew } = useEditedRecord(tables.packages, packageId, rejectedChange);
   const initialContent = isNew ? undefined : findCardContent(tables, recordId);
   // The price of a rejected package waits in the queue, and is sent after the correction.
-  const initialPrice = initialContent ? initialContent.pricePerGuest : findQueuedPrice(queue, recordId);
+  const initialPrice = initialContent
+    ? initialContent.pricePerGuest
+    : findQueuedPrice(queue, recordId);
 
   function buildDefaultContent(): Partial<CardContent> {
     const source = findCardContent(tables, sourcePackageId ?? "");
     if (source) return { ...source, name: t("packages.editor.copyName", { name: source.name }) };
-    const isCorrection = rejectedChange?.entity === "packages" || rejectedChange?.entity === "packagePrices";
-    return { ...initialContent, pricePerGuest: initialPrice, ...(isCorrection && rejectedChange.payload) };
+    const isCorrection =
+      rejectedChange?.entity === "packages" || rejectedChange?.entity === "packagePrices";
+    return {
+      ...initialContent,
+      pricePerGuest: initialPrice,
+      ...(isCorrection && rejectedChange.payload),
+    };
   }
 
   const form = useForm({
@@ -55,7 +71,10 @@ export function usePackageForm({ packageId, sourcePackageId, rejectedChangeId }:
     if (pricePerGuest !== initialPrice) {
       changes.push({ entity: "packagePrices", op: "update", recordId, payload: { pricePerGuest } });
     }
-    const isSaved = await saveForm(changes, { successMessage: t("packages.editor.saved"), rejectedChangeId });
+    const isSaved = await saveForm(changes, {
+      successMessage: t("packages.editor.saved"),
+      rejectedChangeId,
+    });
     if (isSaved) navigation.goBack();
   }
 

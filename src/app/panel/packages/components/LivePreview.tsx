@@ -10,7 +10,10 @@ import { listItemTexts, type PackageForm } from "../packageForm";
 /** It ignores `newItem`: a card that grew with the first letter would move the field below it. */
 export function LivePreview({ form: { control } }: { form: PackageForm }): ReactNode {
   const { t } = useTranslation();
-  const [name, items, notes, priceText] = useWatch({ control, name: ["name", "items", "notes", "pricePerGuest"] });
+  const [name, items, notes, priceText] = useWatch({
+    control,
+    name: ["name", "items", "notes", "pricePerGuest"],
+  });
   const itemTexts = listItemTexts(items);
   return (
     <GoldCard

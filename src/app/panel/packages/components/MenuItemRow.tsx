@@ -25,7 +25,14 @@ interface MenuItemRowProps {
   onRemove: () => void;
 }
 
-export function MenuItemRow({ form, index, isDragged, onDragStart, onMove, onRemove }: MenuItemRowProps): ReactNode {
+export function MenuItemRow({
+  form,
+  index,
+  isDragged,
+  onDragStart,
+  onMove,
+  onRemove,
+}: MenuItemRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -43,7 +50,9 @@ export function MenuItemRow({ form, index, isDragged, onDragStart, onMove, onRem
             { name: "moveUp", label: t("packages.items.moveUp") },
             { name: "moveDown", label: t("packages.items.moveDown") },
           ]}
-          onAccessibilityAction={(event) => onMove(event.nativeEvent.actionName === "moveUp" ? -1 : 1)}
+          onAccessibilityAction={(event) =>
+            onMove(event.nativeEvent.actionName === "moveUp" ? -1 : 1)
+          }
           onPressIn={onDragStart}
           style={styles.handle}
         >
@@ -58,7 +67,13 @@ export function MenuItemRow({ form, index, isDragged, onDragStart, onMove, onRem
           onBlur={() => setIsFocused(false)}
           returnKeyType="done"
         />
-        <IconButton icon={X} size={18} color="secondaryText" label={t("packages.items.remove", { name: value })} onPress={onRemove} />
+        <IconButton
+          icon={X}
+          size={18}
+          color="secondaryText"
+          label={t("packages.items.remove", { name: value })}
+          onPress={onRemove}
+        />
       </Row>
       <View style={[styles.underline, isFocused && styles.focused]}>
         <FieldErrorText message={fieldState.error?.message} />
@@ -69,7 +84,12 @@ export function MenuItemRow({ form, index, isDragged, onDragStart, onMove, onRem
 
 const useStyles = createStylesHook((colors) => ({
   dragged: { backgroundColor: colors.actionTint },
-  handle: { width: sizes.touchTarget, height: sizes.input, alignItems: "center", justifyContent: "center" },
+  handle: {
+    width: sizes.touchTarget,
+    height: sizes.input,
+    alignItems: "center",
+    justifyContent: "center",
+  },
   underline: { marginHorizontal: spacing.card, borderBottomWidth: 1, borderColor: colors.border },
   focused: { borderColor: colors.action },
 }));

@@ -43,14 +43,25 @@ export function MenuItemsField({ form }: { form: PackageForm }): ReactNode {
 
   return (
     <Card>
-      <CountedSectionTitle title={t("packages.items.title")} count={fields.length} limit={MAX_MENU_ITEM_COUNT} />
+      <CountedSectionTitle
+        title={t("packages.items.title")}
+        count={fields.length}
+        limit={MAX_MENU_ITEM_COUNT}
+      />
       <DraggableFlatList
         data={fields}
         keyExtractor={(field) => field.id}
         renderItem={({ item, drag, isActive }) => {
           const index = fields.indexOf(item);
           return (
-            <MenuItemRow form={form} index={index} isDragged={isActive} onDragStart={drag} onMove={(offset) => moveItem(index, index + offset)} onRemove={() => remove(index)} />
+            <MenuItemRow
+              form={form}
+              index={index}
+              isDragged={isActive}
+              onDragStart={drag}
+              onMove={(offset) => moveItem(index, index + offset)}
+              onRemove={() => remove(index)}
+            />
           );
         }}
         onDragBegin={haptics.playSelection}
@@ -63,7 +74,11 @@ export function MenuItemsField({ form }: { form: PackageForm }): ReactNode {
         keyboardShouldPersistTaps="handled"
         containerStyle={styles.list}
       />
-      <NewItemField form={form} remainingCount={MAX_MENU_ITEM_COUNT - fields.length} onAdd={addItems} />
+      <NewItemField
+        form={form}
+        remainingCount={MAX_MENU_ITEM_COUNT - fields.length}
+        onAdd={addItems}
+      />
     </Card>
   );
 }

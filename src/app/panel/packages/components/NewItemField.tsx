@@ -45,7 +45,13 @@ export function NewItemField({ form, remainingCount, onAdd }: NewItemFieldProps)
       onSubmitEditing={() => addItems(value)}
       style={styles.input}
       trailing={
-        <IconButton icon={Plus} label={t("packages.items.add")} isTinted isDisabled={value.trim() === ""} onPress={() => addItems(value)} />
+        <IconButton
+          icon={Plus}
+          label={t("packages.items.add")}
+          isTinted
+          isDisabled={value.trim() === ""}
+          onPress={() => addItems(value)}
+        />
       }
     />
   );

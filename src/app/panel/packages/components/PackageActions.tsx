@@ -29,13 +29,32 @@ export function PackageActions({ menuPackage }: { menuPackage: Package }): React
   return (
     <ListCard>
       {canManageBusiness && !menuPackage.archived && (
-        <ListRow icon={Send} title={t("offers.send.title")} onPress={() => navigation.replace("SendOffer", { packageIds: [id] })} />
+        <ListRow
+          icon={Send}
+          title={t("offers.send.title")}
+          onPress={() => navigation.replace("SendOffer", { packageIds: [id] })}
+        />
       )}
-      <ListRow icon={Copy} title={t("packages.actions.duplicate")} onPress={() => navigation.replace("PackageEditor", { sourcePackageId: id })} />
+      <ListRow
+        icon={Copy}
+        title={t("packages.actions.duplicate")}
+        onPress={() => navigation.replace("PackageEditor", { sourcePackageId: id })}
+      />
       {menuPackage.archived ? (
-        <ListRow icon={ArchiveRestore} title={t("packages.actions.restore")} hasChevron={false} onPress={() => setArchived(false)} />
+        <ListRow
+          icon={ArchiveRestore}
+          title={t("packages.actions.restore")}
+          hasChevron={false}
+          onPress={() => setArchived(false)}
+        />
       ) : (
-        <ListRow icon={Archive} title={t("packages.actions.archive")} subtitle={t("packages.actions.archiveHint")} hasChevron={false} onPress={() => setArchived(true)} />
+        <ListRow
+          icon={Archive}
+          title={t("packages.actions.archive")}
+          subtitle={t("packages.actions.archiveHint")}
+          hasChevron={false}
+          onPress={() => setArchived(true)}
+        />
       )}
     </ListCard>
   );

@@ -34,12 +34,20 @@ export function PackageEditor({ params, menuPackage }: PackageEditorProps): Reac
   const { showDialog } = useDialog();
   const { form, rejectedChange, savePackage } = usePackageForm(params);
   const { control } = form;
-  const shareCard = form.handleSubmit((content) => showDialog(<ShareCardSheet content={content} isPriceOptional />));
+  const shareCard = form.handleSubmit((content) =>
+    showDialog(<ShareCardSheet content={content} isPriceOptional />),
+  );
 
   return (
     <Screen
       title={menuPackage?.name ?? t("packages.add")}
-      headerAction={<IconButton icon={Share2} label={t("packages.share.title")} onPress={() => void shareCard()} />}
+      headerAction={
+        <IconButton
+          icon={Share2}
+          label={t("packages.share.title")}
+          onPress={() => void shareCard()}
+        />
+      }
       toolbar={<ArchivedBanner menuPackage={menuPackage} />}
       footer={<Button label={t("packages.editor.save")} isFlexible onPress={savePackage} />}
     >
@@ -58,12 +66,23 @@ export function PackageEditor({ params, menuPackage }: PackageEditorProps): Reac
             onSubmitEditing={() => form.setFocus(isOwner ? "pricePerGuest" : "newItem")}
           />
           {isOwner && (
-            <FormAmountField control={control} name="pricePerGuest" label={t("packages.editor.price")} hint={t("packages.editor.priceHint")} />
+            <FormAmountField
+              control={control}
+              name="pricePerGuest"
+              label={t("packages.editor.price")}
+              hint={t("packages.editor.priceHint")}
+            />
           )}
         </Card>
         <MenuItemsField form={form} />
         <Card>
-          <FormTextField control={control} name="notes" label={t("packages.editor.notes")} hint={t("packages.editor.notesHint")} multiline />
+          <FormTextField
+            control={control}
+            name="notes"
+            label={t("packages.editor.notes")}
+            hint={t("packages.editor.notesHint")}
+            multiline
+          />
         </Card>
         {menuPackage && <PackageActions menuPackage={menuPackage} />}
       </ScreenScroll>

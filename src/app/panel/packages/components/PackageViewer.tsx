@@ -36,7 +36,11 @@ export function PackageViewer({ packageId = "" }: { packageId?: string }): React
       title={content.name}
       toolbar={<TrialBanner />}
       headerAction={
-        <IconButton icon={Share2} label={t("packages.share.title")} onPress={() => showDialog(<ShareCardSheet content={content} isPriceOptional />)} />
+        <IconButton
+          icon={Share2}
+          label={t("packages.share.title")}
+          onPress={() => showDialog(<ShareCardSheet content={content} isPriceOptional />)}
+        />
       }
     >
       <ScreenScroll>
