@@ -90,6 +90,32 @@ test("a payment whose response was lost counts once", async ({ page }) => {
   expect(await fetchBookingMoney(owner, bookingId)).toMatchObject({ paidAmount: 50_000_00 });
 });
 
+test("voiding a payment restores the balance", async ({ page }) => {
+  const { owner, bookingId } = await openPricedBooking(page, "owner");
+  await page.getByRole("button", { name: "Deposit" }).click();
+  await getButton(page, "Void").click();
+  await getField(page, "Reason").fill("Entered twice");
+
+  await getButton(page, "Void entry").click();
+
+  await expect(page.getByRole("button", { name: "Deposit" })).toContainText("Voided");
+  await expect.poll(() => fetchBookingMoney(owner, bookingId)).toMatchObject({ paidAmount: 0 });
+});
+
+test("cancelling with a partial refund keeps the rest", async ({ page }) => {
+  const { owner, bookingId } = await openPricedBooking(page, "owner");
+  await getButton(page, "More actions").click();
+  await getButton(page, "Cancel booking").click();
+  await page.getByRole("radio", { name: "A part" }).click();
+  await getField(page, "Refund amount").pressSequentially("20000");
+
+  await getButton(page, "Cancel booking").click();
+
+  await expect
+    .poll(() => fetchBookingMoney(owner, bookingId))
+    .toMatchObject({ paidAmount: 10_000_00, isRefundDecided: true });
+});
+
 test("check 7: staff see no amount and no amount field", async ({ page }) => {
   await openPricedBooking(page, "staff");
 

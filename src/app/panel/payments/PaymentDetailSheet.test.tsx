@@ -10,6 +10,14 @@ import { PaymentDetailSheet } from "./PaymentDetailSheet";
 
 const params = { paymentId: PAYMENT_ID };
 
+it("offers the receipt of a synced payment", async () => {
+  await renderScreen(PaymentDetailSheet, { params, records: buildPricedRecords() });
+
+  await pressButton("Share receipt");
+
+  expect(screen.getByRole("heading", { name: "Receipt" })).toBeOnTheScreen();
+});
+
 it("offers no receipt before the payment has synced", async () => {
   const change = buildPaymentChange(PAYMENT_ID, {
     bookingId: BOOKING_ID,
@@ -53,5 +61,6 @@ it("offers no void while the business is read-only", async () => {
 
   await renderScreen(PaymentDetailSheet, { params, records });
 
+  expect(screen.getByRole("button", { name: "Share receipt" })).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Void" })).toBeNull();
 });

@@ -16,6 +16,7 @@ import { useFormatters } from "@/contexts/useFormatters";
 
 import { BookingSheet, MissingRecordSheet } from "./components/BookingSheet";
 import { PaymentAmount } from "./components/PaymentAmount";
+import { ReceiptButton } from "./components/ReceiptButton";
 import { SummaryRow } from "./components/SummaryRow";
 import { usePaymentWithBooking } from "./usePaymentWithBooking";
 
@@ -38,6 +39,7 @@ export function PaymentDetailSheet({
   const isReceiptReady = hasReceiptNumber && !hasQueuedChange;
   const actions = (
     <Column gap={spacing.small} isFlexible>
+      {isReceiptReady && <ReceiptButton payment={payment} booking={booking} />}
       {canManageBusiness && voidedAt === null && (
         <Button
           label={t("payments.void.action")}

@@ -97,6 +97,14 @@ it("leads to a cancelled booking that holds money", async () => {
   });
 });
 
+it("says that the export needs a connection", async () => {
+  await renderScreen(PaymentsScreen, { isOnline: false });
+
+  await pressButton("Export to Excel");
+
+  expect(screen.getByText(/^This needs a connection/)).toBeOnTheScreen();
+});
+
 it("counts overdue bookings in the menu's badge", async () => {
   await renderScreen(OverdueBadge, { records: buildPricedRecords(OVERDUE) });
 

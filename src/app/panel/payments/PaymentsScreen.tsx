@@ -17,6 +17,7 @@ import { listUnpricedBookings } from "@/lib/money/overview";
 import { DueCard } from "./components/DueCard";
 import { EmptyDueList, LIST_NAMES, type ListName } from "./components/EmptyDueList";
 import { EventMonthChart } from "./components/EventMonthChart";
+import { ExportButton } from "./components/ExportButton";
 import { HeldMoneyBanner } from "./components/HeldMoneyBanner";
 import { TotalCards } from "./components/TotalCards";
 
@@ -35,9 +36,7 @@ export function PaymentsScreen(): ReactNode {
   };
 
   return (
-    <DrawerScreen
-      title={t("navigation.Payments")}
-    >
+    <DrawerScreen title={t("navigation.Payments")} headerAction={<ExportButton />}>
       <ScreenList
         data={lists[listName]}
         keyExtractor={(item) => ("booking" in item ? item.booking.id : item.id)}
