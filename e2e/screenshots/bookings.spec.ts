@@ -52,6 +52,12 @@ test("an option and its actions", async ({ page, saveScreenshot }) => {
 
   await getButton(page, t("common.moreActions")).click();
   await saveScreenshot("booking-menu");
+
+  await getButton(page, t("common.close")).click();
+  await getButton(page, t("bookings.actions.confirm")).click();
+  await getButton(page, t("bookings.confirm.submit")).click();
+  await expect(getButton(page, t("payments.price.save"))).toBeVisible();
+  await saveScreenshot("booking-confirmed");
 });
 
 test("empty bookings list and a search without results", async ({ page, saveScreenshot }) => {

@@ -62,6 +62,14 @@ it.each([
   expect(getOpenedRoute()).toMatchObject({ name, params: { bookingId: BOOKING_ID } });
 });
 
+it("offers the contract as a PDF", async () => {
+  await renderDetail(BOOKED);
+
+  await pressButton("Contract");
+
+  expect(screen.getByRole("button", { name: "PDF in Turkish" })).toBeOnTheScreen();
+});
+
 describe("permissions", () => {
   it("offers staff neither offers nor the contract", async () => {
     await renderDetail(BOOKED, { members: [STAFF] });
