@@ -23,6 +23,7 @@ test("staff join with an invite code and appear in the team", async ({ page, sta
     .getByText(/^\w{4}-\w{4}$/)
     .innerText();
   await getButton(page, t("common.close")).click();
+  await expect(getButton(page, `${t("team.invite.copy")}: ${code}`)).toBeVisible();
   await openApp(staffPage);
   await signUp(staffPage, "Selin Kurt");
 

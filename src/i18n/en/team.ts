@@ -37,7 +37,7 @@ export const team = {
     create: "Create invite code",
     readyTitle: "Invite code ready",
     instructions:
-      "It works for one person. They open Telli, tap “I have an invite code” and create their own account.",
+      "The code works for one person. They open Telli, tap “I have an invite code” and create their own account.",
     expiry: "Valid until {{expiry}}",
     copy: "Copy",
     copied: "Code copied",

@@ -28,6 +28,24 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
+it("offers the owner the export first", async () => {
+  const { services } = await renderScreen(DeleteAccountScreen, {
+    responses: { ...FAILED_PULL, "GET /exports/workbook": new Response("workbook") },
+  });
+
+  await pressButton("Export my records first");
+
+  expect(services.sharing.shareWorkbook).toHaveBeenCalledTimes(1);
+});
+
+it("offers staff no export", async () => {
+  await renderScreen(DeleteAccountScreen, {
+    records: { members: [buildMember({ role: "staff" })] },
+  });
+
+  expect(screen.queryByRole("button", { name: "Export my records first" })).toBeNull();
+});
+
 it("erases the device's data after the deletion", async () => {
   const { services } = await renderScreen(DeleteAccountScreen, { responses: { "DELETE /me": {} } });
 

@@ -1,4 +1,3 @@
-import { useQueryClient } from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -15,7 +14,6 @@ import type { PermissionFlags } from "@/lib/team/members";
 import { InviteCodePanel } from "./components/InviteCodePanel";
 import { InviteSharingButtons } from "./components/InviteSharingButtons";
 import { PermissionSwitches } from "./components/PermissionSwitches";
-import { INVITES_QUERY_KEY } from "./useInvites";
 
 const DEFAULT_FLAGS: PermissionFlags = {
   canCreateBooking: true,
@@ -27,14 +25,12 @@ const DEFAULT_FLAGS: PermissionFlags = {
 export function InviteStaffSheet({ navigation }: PanelScreenProps<"InviteStaff">): ReactNode {
   const { t } = useTranslation();
   const { apiClient } = useSyncEngine();
-  const queryClient = useQueryClient();
   const [flags, setFlags] = useState(DEFAULT_FLAGS);
   const [invite, setInvite] = useState<Invite | null>(null);
   const closeSheet = (): void => navigation.goBack();
 
   const request = useRequest(async () => {
     setInvite(await readBody(apiClient.POST("/invites", { body: flags })));
-    void queryClient.invalidateQueries({ queryKey: INVITES_QUERY_KEY });
   });
 
   if (invite) {

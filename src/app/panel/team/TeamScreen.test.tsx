@@ -34,6 +34,14 @@ it("shows when an invite expires", async () => {
   expect(screen.getByText("Valid until 15 Jun, 12:00")).toBeOnTheScreen();
 });
 
+it("hides an invite that has expired", async () => {
+  const items = [{ ...INVITE, expiresAt: "2027-06-08T08:59:00Z" }];
+
+  await renderScreen(TeamScreen, { responses: { "GET /invites": { items } } });
+
+  expect(await screen.findByText("No invite is waiting to be used.")).toBeOnTheScreen();
+});
+
 it("copies an invite's code", async () => {
   const { sharing } = await renderWithInvite();
 

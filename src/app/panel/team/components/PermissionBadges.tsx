@@ -1,3 +1,4 @@
+import Check from "lucide-react-native/icons/check";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -12,7 +13,7 @@ export function PermissionBadges({ flags }: { flags: PermissionFlags }): ReactNo
     <Row gap={6} canWrap>
       {grantedNames.length === 0 && <Badge tone="neutral" label={t("team.viewOnly")} />}
       {grantedNames.map((name) => (
-        <Badge key={name} tone="action" label={t(`team.permission.${name}.badge`)} />
+        <Badge key={name} tone="action" icon={Check} label={t(`team.permission.${name}.badge`)} />
       ))}
     </Row>
   );
