@@ -74,7 +74,7 @@ test("a Saturday evening in July for 400 is held within 8 taps of the Calendar",
     .click();
   await getField(page, t("clients.name")).fill("Zeynep Aydın");
   await getField(page, t("clients.phone")).fill("0542 000 11 22");
-  await getButton(page, /^Save/).click();
+  await getButton(page, t("bookingForm.saveOption")).click();
 
   await expect
     .poll(() => listBookings(owner))
@@ -97,8 +97,7 @@ test("a moved booking has its new date on the server", async ({ page }) => {
   });
   await openApp(page, owner);
   await openBooking(page, "Elif Şahin");
-  await getButton(page, t("common.moreActions")).click();
-  await getButton(page, /^Move/).click();
+  await getButton(page, t("bookings.detail.move")).click();
 
   await getFreeSlots(page).first().click();
   await getButton(page, t("availability.move.confirm")).click();

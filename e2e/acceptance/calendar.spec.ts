@@ -26,6 +26,8 @@ test("a colleague's booking colours its session on the open Calendar", async ({ 
   await createBooking(staff, { date, session: "evening" });
 
   await expectSessionStatus(page, date, "evening", "booked");
+  const marker = getDayCell(page, date).getByTestId("evening-marker");
+  await expect(marker).toHaveCSS("background-color", "rgb(2, 122, 58)");
 });
 
 test("swiping the grid to the left shows the next month", async ({ page }) => {

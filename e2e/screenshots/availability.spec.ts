@@ -39,7 +39,7 @@ test("find a date in one hall and in twelve", async ({ page, saveScreenshot }) =
       body: { id: randomUUID(), name: `${index}. Kat Boğaziçi Balo Salonu`, capacity: index * 100 },
     });
   }
-  await expect(page.getByText(/ 12 \S+$/)).toBeVisible();
+  await expect(page.getByText(/^1–\d \S+ 12 /)).toBeVisible();
   await getButton(page, t("availability.nextHalls")).click();
   await getFreeSlots(page).last().scrollIntoViewIfNeeded();
   await saveScreenshot("find-date-twelve-halls");
@@ -64,8 +64,7 @@ test("move a booking", async ({ page, saveScreenshot }) => {
   });
   await openApp(page, owner);
   await openBooking(page, "Elif Şahin");
-  await getButton(page, t("common.moreActions")).click();
-  await page.getByRole("button", { name: /Move|taşı/ }).click();
+  await getButton(page, t("bookings.detail.move")).click();
   await expect(getFreeSlots(page).first()).toBeVisible();
   await saveScreenshot("move-booking");
 

@@ -60,6 +60,7 @@ test("closures and holidays", async ({ page, saveScreenshot }) => {
     },
   });
   await openApp(page, owner);
+  await showMonth(page, `${getYear(today)}-09`);
   await saveScreenshot("calendar-empty");
 
   await showMonth(page, april);

@@ -47,7 +47,10 @@ function HalfMarker({ summary, hasCount }: HalfMarkerProps): ReactNode {
   const { session, status, freeHallCount } = summary;
   const { background, foreground } = hasCount ? getCountColors(summary) : MARKER_COLORS[status];
   return (
-    <View style={[styles.half, styles[session], { backgroundColor: colors[background] }]}>
+    <View
+      testID={`${session}-marker`}
+      style={[styles.half, styles[session], { backgroundColor: colors[background] }]}
+    >
       {hasCount ? (
         <AppText variant="smallStrong" color={foreground} allowFontScaling={false}>
           {freeHallCount}

@@ -67,10 +67,10 @@ it("warns that an option will end earlier", async () => {
   expect(screen.getByText("The option will now end on the day of the event.")).toBeOnTheScreen();
 });
 
-it("disables a taken slot", async () => {
+it("does not offer a taken slot", async () => {
   await renderMoveScreen({ bookings: [buildBooking(), otherBooking] });
 
-  expect(screen.getByRole("button", { name: TARGET_LABEL })).toBeDisabled();
+  expect(screen.queryByRole("button", { name: TARGET_LABEL })).toBeNull();
 });
 
 it("refuses a slot that was taken while the confirmation was open", async () => {

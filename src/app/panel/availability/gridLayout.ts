@@ -1,7 +1,7 @@
 import { sizes, spacing } from "@/constants/theme";
 
-export const GRID_PADDING = spacing.gap;
-export const DATE_COLUMN_WIDTH = 58;
+export const GRID_PADDING = spacing.tiny;
+export const DATE_COLUMN_WIDTH = 64;
 /** Two sessions side by side, each a full touch target. */
 const MIN_HALL_COLUMN_WIDTH = 2 * sizes.touchTarget;
 

@@ -14,7 +14,7 @@ import { scheduleOnRN } from "react-native-worklets";
 const ACTIVATION_OFFSET = 14;
 const VERTICAL_TOLERANCE = 10;
 /** The part of the grid inside the screen edge from which a swipe opens the drawer. */
-const DRAWER_EDGE_OVERLAP = 16;
+const DRAWER_EDGE_OVERLAP = 20;
 const STEP_OFFSET = 56;
 /** A flick counts as the distance that it would cover in this time. */
 const VELOCITY_PROJECTION_SECONDS = 0.1;

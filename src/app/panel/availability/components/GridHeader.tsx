@@ -61,6 +61,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
   },
   columns: { paddingHorizontal: GRID_PADDING, paddingVertical: spacing.small },
-  year: { width: DATE_COLUMN_WIDTH, paddingLeft: spacing.tiny },
+  year: { width: DATE_COLUMN_WIDTH, paddingLeft: spacing.small },
   hall: { paddingHorizontal: 2 },
 }));

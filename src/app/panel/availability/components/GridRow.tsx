@@ -69,7 +69,11 @@ export function GridRow({
           {holidayName}
         </AppText>
       )}
-      {!isLast && <Divider />}
+      {!isLast && (
+        <View style={styles.divider}>
+          <Divider />
+        </View>
+      )}
     </View>
   );
 }
@@ -77,6 +81,7 @@ export function GridRow({
 const useStyles = createStylesHook((colors) => ({
   row: { paddingHorizontal: GRID_PADDING, backgroundColor: colors.surface },
   last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-  date: { width: DATE_COLUMN_WIDTH, paddingLeft: spacing.tiny },
-  holiday: { marginTop: -spacing.tiny, paddingLeft: spacing.tiny, paddingBottom: spacing.small },
+  date: { width: DATE_COLUMN_WIDTH, paddingLeft: spacing.small },
+  divider: { marginHorizontal: spacing.small },
+  holiday: { marginTop: -spacing.tiny, paddingLeft: spacing.small, paddingBottom: spacing.small },
 }));

@@ -85,5 +85,5 @@ export function PeriodFields({ value, onChange, children }: PeriodFieldsProps): 
 }
 
 const styles = StyleSheet.create({
-  period: { flex: 1, minWidth: 160 },
+  period: { flex: 1.25, minWidth: 160 },
 });

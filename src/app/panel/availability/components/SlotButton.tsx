@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { describeSession } from "@/app/panel/calendar/dayLabels";
 import { AppText } from "@/components/AppText";
@@ -51,32 +52,39 @@ export function SlotButton({
   const isSource = sourceSlot !== undefined && isSameSlot(slot, sourceSlot);
   const isEnabled = sourceSlot ? isFree && !isSource : status !== "notOffered";
   const { background, foreground } = (isSource ? MARKER_COLORS : GRID_COLORS)[status];
+  const label = `${labelPrefix}, ${describeSession(slot.session, status)}`;
 
-  return (
-    <Touchable
-      aria-label={`${labelPrefix}, ${describeSession(slot.session, status)}`}
-      disabled={!isEnabled}
-      onPress={() => onSlotPress(result)}
-      style={styles.target}
+  const marker = (
+    <Row
+      gap={spacing.tiny}
+      justify="center"
+      style={[
+        styles.marker,
+        { backgroundColor: colors[background] },
+        isFree && styles.free,
+        !isFree && !isSource && !hasText && styles.faded,
+        isHalf && styles[slot.session],
+      ]}
     >
-      <Row
-        gap={6}
-        justify="center"
-        style={[
-          styles.marker,
-          { backgroundColor: colors[background] },
-          isFree && styles.free,
-          isHalf && styles[slot.session],
-        ]}
-      >
-        <Icon icon={getMarkerIcon(slot.session, status)} size={16} color={foreground} />
-        {hasText && (
-          <AppText variant="label" color={foreground} numberOfLines={1} style={styles.text}>
-            {isFree ? t(`common.session.${slot.session}`) : t(`common.slotStatus.${status}`)}
-          </AppText>
-        )}
-      </Row>
+      <Icon icon={getMarkerIcon(slot.session, status)} size={16} color={foreground} />
+      {hasText && (
+        <AppText variant="label" color={foreground} numberOfLines={1} style={styles.text}>
+          {isFree && isHalf
+            ? t(`common.session.${slot.session}`)
+            : t(`common.slotStatus.${status}`)}
+        </AppText>
+      )}
+    </Row>
+  );
+
+  return isEnabled ? (
+    <Touchable aria-label={label} onPress={() => onSlotPress(result)} style={styles.target}>
+      {marker}
     </Touchable>
+  ) : (
+    <View accessible role="img" aria-label={label} style={styles.target}>
+      {marker}
+    </View>
   );
 }
 
@@ -84,6 +92,7 @@ const useStyles = createStylesHook((colors) => ({
   target: { flex: 1, paddingVertical: 9 },
   marker: { minHeight: 32, marginHorizontal: spacing.small, borderRadius: radii.input },
   free: { borderWidth: 1.5, borderColor: colors.action },
+  faded: { opacity: 0.65 },
   day: { marginRight: 1, borderTopRightRadius: 3, borderBottomRightRadius: 3 },
   evening: { marginLeft: 1, borderTopLeftRadius: 3, borderBottomLeftRadius: 3 },
   text: { flexShrink: 1 },

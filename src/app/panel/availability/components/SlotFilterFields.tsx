@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { SegmentedControl } from "@/components/SegmentedControl";
@@ -71,16 +72,18 @@ function WeekdayToggles({ weekdays, onChange }: WeekdayTogglesProps): ReactNode 
             aria-checked={isSelected}
             hitSlop={spacing.tiny / 2}
             onPress={() => toggleWeekday(weekday)}
-            style={[styles.toggle, isSelected && styles.selected]}
+            style={styles.target}
           >
-            <AppText
-              variant="smallStrong"
-              color={isSelected ? "onAction" : "text"}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {formatDate(date, "shortWeekday")}
-            </AppText>
+            <View style={[styles.circle, isSelected && styles.selected]}>
+              <AppText
+                variant="smallStrong"
+                color={isSelected ? "onAction" : "text"}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {formatDate(date, "shortWeekday")}
+              </AppText>
+            </View>
           </Touchable>
         );
       })}
@@ -89,9 +92,11 @@ function WeekdayToggles({ weekdays, onChange }: WeekdayTogglesProps): ReactNode 
 }
 
 const useStyles = createStylesHook((colors) => ({
-  toggle: {
-    flex: 1,
-    height: sizes.touchTarget,
+  target: { flex: 1, height: sizes.touchTarget, alignItems: "center", justifyContent: "center" },
+  circle: {
+    width: "100%",
+    maxWidth: sizes.touchTarget,
+    aspectRatio: 1,
     alignItems: "center",
     justifyContent: "center",
     borderWidth: 1,

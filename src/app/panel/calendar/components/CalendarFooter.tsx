@@ -6,10 +6,11 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { usePanelNavigation } from "@/app/navigation/routes";
 import { Button } from "@/components/Button";
+import { spacing } from "@/constants/theme";
 import { usePermissions } from "@/contexts/membership";
 
 /** On a narrower screen, two labels fit on one line only without their icons. */
-const MIN_WIDTH_FOR_ICONS = 380;
+const MIN_WIDTH_FOR_ICONS = 375;
 
 export function CalendarFooter({ hallId }: { hallId: string | null }): ReactNode {
   const { t } = useTranslation();
@@ -41,5 +42,5 @@ export function CalendarFooter({ hallId }: { hallId: string | null }): ReactNode
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexShrink: 1, alignSelf: "stretch" },
+  button: { flexGrow: 1, flexShrink: 1, alignSelf: "stretch", paddingHorizontal: spacing.tiny },
 });

@@ -90,6 +90,6 @@ const useStyles = createStylesHook((colors) => ({
   today: { backgroundColor: colors.action },
   markers: { alignSelf: "stretch", alignItems: "center" },
   past: { opacity: 0.45 },
-  firstBadge: { position: "absolute", top: 1, right: 0 },
-  secondBadge: { position: "absolute", top: 1, left: 0 },
+  firstBadge: { position: "absolute", top: 0, left: "50%", marginLeft: 9 },
+  secondBadge: { position: "absolute", top: 0, right: "50%", marginRight: 9 },
 }));

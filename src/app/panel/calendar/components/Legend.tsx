@@ -25,7 +25,7 @@ export function Legend({ days, hasCounts }: LegendProps): ReactNode {
   const badges = new Set<DayBadgeKind>(["expiring", ...days.flatMap((day) => day.badges)]);
 
   return (
-    <Row aria-hidden justify="center" canWrap style={styles.legend}>
+    <View aria-hidden style={styles.legend}>
       <ColorEntry
         color="freeMarker"
         label={t(hasCounts ? "calendar.legend.freeHalls" : "common.slotStatus.free")}
@@ -46,7 +46,7 @@ export function Legend({ days, hasCounts }: LegendProps): ReactNode {
           <DayBadge kind={kind} />
         </Entry>
       ))}
-    </Row>
+    </View>
   );
 }
 
@@ -71,6 +71,13 @@ function ColorEntry({ color, label }: { color: ColorName; label: string }): Reac
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: spacing.card, rowGap: spacing.tiny },
+  legend: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    columnGap: spacing.gutter,
+    rowGap: spacing.tiny,
+    marginTop: 2,
+  },
   swatch: { width: 10, height: 10, borderRadius: 3 },
 });

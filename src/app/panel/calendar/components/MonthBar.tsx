@@ -17,7 +17,9 @@ import { useFormatters } from "@/contexts/useFormatters";
 import { addMonths, getMonth, getYear } from "@/lib/months";
 
 /** On a narrower screen the month's name is abbreviated. */
-const MIN_WIDTH_FOR_FULL_NAME = 375;
+const MIN_WIDTH_FOR_FULL_NAME = 360;
+/** On a narrower screen the longest name fits only in smaller type. */
+const MIN_WIDTH_FOR_FULL_SIZE = 390;
 
 interface MonthBarProps {
   month: string;
@@ -30,11 +32,12 @@ export function MonthBar({ month, hasNext, onChange }: MonthBarProps): ReactNode
   const { formatDate } = useFormatters();
   const { showDialog } = useDialog();
   const today = useToday();
-  const isWide = useWindowDimensions().width >= MIN_WIDTH_FOR_FULL_NAME;
+  const { width } = useWindowDimensions();
   const title = formatDate(month, "monthYear");
+  const shortTitle = `${formatDate(month, "shortMonth")} ${getYear(month)}`;
 
   return (
-    <Row gap={spacing.tiny}>
+    <Row gap={0} style={styles.bar}>
       <Touchable
         aria-label={`${t("calendar.chooseMonth")}: ${title}`}
         onPress={() => showDialog(<MonthPickerSheet selectedMonth={month} onSelect={onChange} />)}
@@ -45,9 +48,9 @@ export function MonthBar({ month, hasNext, onChange }: MonthBarProps): ReactNode
           variant="display"
           numberOfLines={1}
           adjustsFontSizeToFit
-          style={styles.title}
+          style={[styles.title, width < MIN_WIDTH_FOR_FULL_SIZE && styles.smallTitle]}
         >
-          {isWide ? title : `${formatDate(month, "shortMonth")} ${getYear(month)}`}
+          {width < MIN_WIDTH_FOR_FULL_NAME ? shortTitle : title}
         </AppText>
         <Icon icon={ChevronDown} size={16} color="secondaryText" />
       </Touchable>
@@ -64,6 +67,8 @@ export function MonthBar({ month, hasNext, onChange }: MonthBarProps): ReactNode
 }
 
 const styles = StyleSheet.create({
+  // The last arrow's touch target reaches the edge of the card.
+  bar: { marginRight: -spacing.small },
   monthButton: {
     flex: 1,
     flexDirection: "row",
@@ -73,4 +78,5 @@ const styles = StyleSheet.create({
     paddingLeft: 6,
   },
   title: { flexShrink: 1 },
+  smallTitle: { fontSize: 23 },
 });

@@ -60,5 +60,9 @@ export function MonthCard({ month, halls, onMonthChange, onDayPress }: MonthCard
 
 const styles = StyleSheet.create({
   card: { gap: spacing.tiny, padding: spacing.small, paddingBottom: spacing.gap },
-  viewport: { overflow: "hidden" },
+  viewport: {
+    marginHorizontal: -spacing.small,
+    paddingHorizontal: spacing.small,
+    overflow: "hidden",
+  },
 });
