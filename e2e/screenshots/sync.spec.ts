@@ -1,6 +1,9 @@
 import { randomUUID } from "node:crypto";
 
 import type { Page } from "@playwright/test";
+
+import { getBusinessDate } from "@/lib/dates";
+import { getQueueKey } from "@/lib/sync/queueStorage";
 import {
   buildBookingCreate,
   buildBookingUpdate,
@@ -8,9 +11,6 @@ import {
   buildMoneyUpdate,
   buildPaymentCreate,
 } from "@test/sync/changes";
-
-import { getBusinessDate } from "@/lib/dates";
-import { getQueueKey } from "@/lib/sync/queueStorage";
 
 import { getButton, openApp, t } from "../support/app";
 import { createBooking } from "../support/bookings";

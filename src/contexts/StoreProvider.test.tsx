@@ -1,13 +1,14 @@
 import { act, screen } from "@testing-library/react-native";
+import { useEffect } from "react";
+import { AppState, Text } from "react-native";
+
+import { CREDENTIALS_KEY } from "@/lib/auth/authStore";
+import type { Socket } from "@/services/types";
 import { buildErrorResponse, type FakeResponses } from "@test/FakeServer";
 import { flushUpdates } from "@test/interactions";
 import { MEMBER_ID } from "@test/records";
 import { renderScreen } from "@test/renderScreen";
 import { EMPTY_SYNC_PAGE } from "@test/sync/startEngineWithFakes";
-import { useEffect } from "react";
-import { AppState, Text } from "react-native";
-
-import { CREDENTIALS_KEY } from "@/lib/auth/authStore";
 
 import { StoreProvider } from "./StoreProvider";
 import { useToday } from "./clock";
@@ -33,7 +34,7 @@ async function renderProvider(responses: FakeResponses = {}) {
 it("replaces the socket when the app returns to the foreground", async () => {
   const addEventListener = jest.spyOn(AppState, "addEventListener").mockClear();
   const { server } = await renderProvider();
-  const oldSocket = server.openSocket.mock.results.at(-1)?.value;
+  const oldSocket: Socket = server.openSocket.mock.results.at(-1)?.value;
   server.openSocket.mockClear();
 
   act(() => addEventListener.mock.calls.forEach(([, listener]) => listener("active")));

@@ -47,12 +47,16 @@ export class ScheduleRunner {
   private async runAction(device: TestDevice, action: Step["action"]) {
     switch (action.type) {
       case "disconnect":
-      case "reconnect":
-        return device.network.setOnline(action.type === "reconnect");
+      case "reconnect": {
+        device.network.setOnline(action.type === "reconnect");
+        return;
+      }
       case "restart":
         return device.startApp();
-      case "scheduleKill":
-        return device.scheduleKill(action.writeCount);
+      case "scheduleKill": {
+        device.scheduleKill(action.writeCount);
+        return;
+      }
       case "failRequests":
         device.requestOutcomes = [...action.outcomes];
         return;

@@ -1,12 +1,11 @@
 import { randomUUID } from "node:crypto";
 
-import { FakeNetwork } from "@test/FakeNetwork";
-import { FakeStorage } from "@test/FakeStorage";
-
 import type { SignOutCause } from "@/lib/auth/authStore";
 import { SyncEngine } from "@/lib/sync/SyncEngine";
 import type { Change } from "@/lib/sync/changes";
 import type { Unsubscribe } from "@/services/types";
+import { FakeNetwork } from "@test/FakeNetwork";
+import { FakeStorage } from "@test/FakeStorage";
 
 import type { Login } from "./TestServer";
 
@@ -136,10 +135,10 @@ export class TestDevice {
   private async sendRequest(storage: ProcessStorage, request: Request, init: RequestInit) {
     const outcome = storage.isKilled ? "lostRequest" : this.requestOutcomes.shift();
     if (outcome === "lostRequest") throw new TypeError("the request was lost");
-    const body = await request.clone().text();
+    const body: object | null = request.body && (await request.clone().json());
     const response = await fetch(request, init);
     // The server answers 204 to a repeated request, which it does not execute.
-    if (body && response.ok && response.status !== 204) this.executedBodies.push(JSON.parse(body));
+    if (body && response.ok && response.status !== 204) this.executedBodies.push(body);
     if (outcome !== "lostResponse" && this.network.isOnline) return response;
     await response.arrayBuffer();
     throw new TypeError("the response was lost");

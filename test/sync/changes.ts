@@ -2,11 +2,10 @@
 
 import { randomUUID } from "node:crypto";
 
-import { BOOKING_ID, buildPendingChange, CLIENT_ID, HALL_ID } from "@test/records";
-
 import type { RequestFailure } from "@/lib/api/errors";
 import type { Schemas } from "@/lib/api/types";
 import type { Change, PendingChange } from "@/lib/sync/changes";
+import { BOOKING_ID, buildPendingChange, CLIENT_ID, HALL_ID } from "@test/records";
 
 export const SLOT_CONFLICT: RequestFailure = { status: 409, code: "slot_conflict" };
 export const UNREACHABLE: RequestFailure = { status: null, code: "unreachable" };

@@ -1,8 +1,7 @@
+import { SyncEngine } from "@/lib/sync/SyncEngine";
 import { createFakeServices, type FakeServiceOptions } from "@test/createFakeServices";
 import { MEMBER_ID, NOW } from "@test/records";
 import { type StoredMember, storeSignedInMember } from "@test/storeSignedInMember";
-
-import { SyncEngine } from "@/lib/sync/SyncEngine";
 
 export const EMPTY_SYNC_PAGE = { cursor: "next", hasMore: false, isReset: false, changes: {} };
 

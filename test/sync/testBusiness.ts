@@ -7,7 +7,7 @@ import { pullChanges } from "@/lib/sync/pullChanges";
 import { EMPTY_TABLES, mergeTables } from "@/lib/sync/tables";
 
 import { TestDevice } from "./TestDevice";
-import type { Login, TestServer } from "./TestServer";
+import type { TestServer } from "./TestServer";
 import { buildBookingCreate } from "./changes";
 
 export const EVENT_DATE = addDays(getBusinessDate(Date.now()), 30);
@@ -31,7 +31,7 @@ export async function createTestBusiness(server: TestServer) {
     hallId: hall.id,
 
     /** Signs the member in on a new phone, and waits for its first sync. */
-    async startDevice(login: Login = owner) {
+    async startDevice(login = owner) {
       const device = new TestDevice(server.baseUrl, await server.createLogin(login));
       devices.push(device);
       await device.startApp();
@@ -48,7 +48,7 @@ export async function createTestBusiness(server: TestServer) {
     },
 
     /** Returns every record that the server shows to `login`. */
-    async fetchTables(login: Login = owner) {
+    async fetchTables(login = owner) {
       const { updates } = await pullChanges(server.createApiClient(login), null, () => undefined);
       return mergeTables(EMPTY_TABLES, updates);
     },

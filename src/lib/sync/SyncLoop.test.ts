@@ -1,9 +1,8 @@
+import { HOUR_MS, SECOND_MS } from "@/constants/time";
 import { buildErrorResponse } from "@test/FakeServer";
 import { BOOKING_ID, buildPendingChange } from "@test/records";
 import { buildBookingCreate, buildClientCreate } from "@test/sync/changes";
 import { EMPTY_SYNC_PAGE, startEngineWithFakes } from "@test/sync/startEngineWithFakes";
-
-import { HOUR_MS, SECOND_MS } from "@/constants/time";
 
 const UNAVAILABLE = buildErrorResponse(503, "service_unavailable");
 const queue = [buildBookingCreate(), buildClientCreate("ab01")].map((change) =>

@@ -1,5 +1,6 @@
 import { createHash } from "node:crypto";
 
+import { MAX_NOTES_LENGTH } from "@/constants/limits";
 import { FakeStorage } from "@test/FakeStorage";
 import {
   buildBooking,
@@ -10,9 +11,8 @@ import {
   MEMBER_ID,
 } from "@test/records";
 
-import { MAX_NOTES_LENGTH } from "@/constants/limits";
-
 import appConfig from "../../../app.config";
+
 import { clearCache, readCache, writeCache } from "./cacheStorage";
 import { EMPTY_TABLES, type Tables } from "./tables";
 

@@ -1,6 +1,5 @@
-import { NOW } from "@test/records";
-
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/constants/time";
+import { NOW } from "@test/records";
 
 import { calculateClockOffsetMs } from "./clockOffset";
 

@@ -1,3 +1,4 @@
+import type { Schemas } from "@/lib/api/types";
 import { buildPendingChange, HALL_ID } from "@test/records";
 import {
   buildBookingCreate,
@@ -7,8 +8,6 @@ import {
   buildPaymentCreate,
   buildRejectedChange,
 } from "@test/sync/changes";
-
-import type { Schemas } from "@/lib/api/types";
 
 import { correctChange, findChangeToCorrect } from "./corrections";
 

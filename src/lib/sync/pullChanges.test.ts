@@ -1,6 +1,5 @@
-import { buildBooking, buildClient } from "@test/records";
-
 import { createApiClient } from "@/lib/api/apiClient";
+import { buildBooking, buildClient } from "@test/records";
 
 import { pullChanges } from "./pullChanges";
 

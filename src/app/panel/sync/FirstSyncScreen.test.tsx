@@ -1,15 +1,15 @@
 import { act, screen } from "@testing-library/react-native";
+import { Text } from "react-native";
+
+import { StoreProvider } from "@/contexts/StoreProvider";
+import { useLocalState } from "@/contexts/store";
+import { CREDENTIALS_KEY } from "@/lib/auth/authStore";
 import { buildErrorResponse } from "@test/FakeServer";
 import { createFakeServices } from "@test/createFakeServices";
 import { flushUpdates, pressButton } from "@test/interactions";
 import { buildBusiness, MEMBER_ID } from "@test/records";
 import { renderScreen } from "@test/renderScreen";
 import { EMPTY_SYNC_PAGE } from "@test/sync/startEngineWithFakes";
-import { Text } from "react-native";
-
-import { StoreProvider } from "@/contexts/StoreProvider";
-import { useLocalState } from "@/contexts/store";
-import { CREDENTIALS_KEY } from "@/lib/auth/authStore";
 
 import { FirstSyncScreen } from "./FirstSyncScreen";
 

@@ -1,4 +1,6 @@
 import { screen } from "@testing-library/react-native";
+
+import type { RequestFailure } from "@/lib/api/errors";
 import { buildErrorResponse } from "@test/FakeServer";
 import { pressButton } from "@test/interactions";
 import { BOOKING_ID, buildBooking, buildBusiness, buildPendingChange } from "@test/records";
@@ -11,8 +13,6 @@ import {
   buildRejectedChange,
 } from "@test/sync/changes";
 import { EMPTY_SYNC_PAGE } from "@test/sync/startEngineWithFakes";
-
-import type { RequestFailure } from "@/lib/api/errors";
 
 import { PendingChangesScreen } from "./PendingChangesScreen";
 

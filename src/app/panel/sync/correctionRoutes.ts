@@ -62,7 +62,7 @@ function findFormRoute(change: PendingChange): PanelRoute | null {
     case "bookingMoney":
       return { name: "BookingPrice", params: { bookingId: recordId, rejectedChangeId } };
     case "payments": {
-      if (change.op === "update" || change.lastError?.code === "total_required") return null;
+      if (change.op === "update") return null;
       const { bookingId, kind } = change.payload;
       const isRefund = kind === "refund";
       return { name: "PaymentForm", params: { bookingId, isRefund, rejectedChangeId } };

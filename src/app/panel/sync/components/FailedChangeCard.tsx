@@ -11,6 +11,7 @@ import type { PendingChange } from "@/lib/sync/changes";
 import { listDependents } from "@/lib/sync/dependents";
 
 import { describeFieldErrors } from "../descriptions/fields";
+
 import { ChangeSummary, RelatedChanges } from "./ChangeSummary";
 import { RejectionActions } from "./RejectionActions";
 

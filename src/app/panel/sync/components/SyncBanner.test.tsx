@@ -1,4 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
+
 import { buildErrorResponse } from "@test/FakeServer";
 import { pressButton } from "@test/interactions";
 import { buildBusiness, buildPendingChange } from "@test/records";

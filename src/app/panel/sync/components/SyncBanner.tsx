@@ -5,6 +5,7 @@ import { SECOND_MS } from "@/constants/time";
 import type { SyncCondition } from "@/lib/sync/summary";
 
 import { useSyncSummary } from "../useSyncSummary";
+
 import { SummaryBanner } from "./SummaryBanner";
 
 /** Longer than a normal save, and than the first retry of a request that failed. */

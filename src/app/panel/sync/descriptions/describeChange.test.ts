@@ -1,3 +1,5 @@
+import { i18n } from "@/i18n";
+import type { Change } from "@/lib/sync/changes";
 import {
   buildBooking,
   buildHallClosure,
@@ -20,9 +22,6 @@ import {
   buildPaymentVoid,
   buildRejectedChange,
 } from "@test/sync/changes";
-
-import { i18n } from "@/i18n";
-import type { Change } from "@/lib/sync/changes";
 
 import { describeChange } from "./describeChange";
 
