@@ -30,7 +30,8 @@ export default defineConfig({
     reducedMotion: "reduce",
     actionTimeout: 20_000,
     screenshot: "only-on-failure",
-    launchOptions: { executablePath: findChromium() },
+    // Phones do not hint fonts, and hinting changes where lines wrap.
+    launchOptions: { executablePath: findChromium(), args: ["--font-render-hinting=none"] },
   },
   projects: [
     { name: "acceptance", testDir: "e2e/acceptance" },
