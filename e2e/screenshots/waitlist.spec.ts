@@ -15,7 +15,7 @@ test("waitlist, its menu and its day", async ({ page, saveScreenshot }) => {
   await saveScreenshot("waitlist-menu");
 
   await getButton(page, t("common.close")).last().click();
-  await getButton(page, new RegExp(t("common.bookingStatus.booked"))).click();
+  await getButton(page, new RegExp(t("common.slotStatus.booked"))).click();
   await expect(getButton(page, t("waitlist.add")).first()).toBeVisible();
   await saveScreenshot("waitlist-day");
 });

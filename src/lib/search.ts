@@ -8,14 +8,34 @@ const TRUNK_PREFIX = /^0(?=\d{4})/;
 
 /** The dotless i has no decomposition, and the other letters are too frequent for `normalize`. */
 const BASE_LETTERS: Partial<Record<string, string>> = {
-  ...{ ç: "c", ğ: "g", ı: "i", ö: "o", ş: "s", ü: "u" },
-  ...{ Ç: "c", Ğ: "g", İ: "i", Ö: "o", Ş: "s", Ü: "u" },
+  ç: "c",
+  ğ: "g",
+  ı: "i",
+  ö: "o",
+  ş: "s",
+  ü: "u",
+  Ç: "c",
+  Ğ: "g",
+  İ: "i",
+  Ö: "o",
+  Ş: "s",
+  Ü: "u",
 };
 
 /** "~" follows "z", so "c~" sorts after every word that continues "c" and before "d". */
 const LETTER_SORT_KEYS: Partial<Record<string, string>> = {
-  ...{ ç: "c~", ğ: "g~", ı: "h~", ö: "o~", ş: "s~", ü: "u~" },
-  ...{ Ç: "c~", Ğ: "g~", I: "h~", Ö: "o~", Ş: "s~", Ü: "u~" },
+  ç: "c~",
+  ğ: "g~",
+  ı: "h~",
+  ö: "o~",
+  ş: "s~",
+  ü: "u~",
+  Ç: "c~",
+  Ğ: "g~",
+  I: "h~",
+  Ö: "o~",
+  Ş: "s~",
+  Ü: "u~",
 };
 
 function removeDiacritics(character: string): string {

@@ -31,7 +31,7 @@ export const clients: typeof english = {
   detail: {
     title: "Müşteri",
     sendOffer: "Teklif gönder",
-    newBooking: "Yeni rezervasyon",
+    newBooking: "Rezervasyon",
     bookings: "Rezervasyonlar",
     noBookingsTitle: "Henüz rezervasyon yok",
     noBookingsMessage: "Bu müşterinin opsiyonları ve rezervasyonları burada listelenir.",
@@ -48,7 +48,7 @@ export const clients: typeof english = {
     section: "Gizlilik",
     action: "Kişisel verileri sil",
     actionHint: "Müşteri verilerinin silinmesini isterse",
-    title: "Müşterinin verileri silinsin mi?",
+    title: "Veriler silinsin mi?",
     message: "{{name}} tüm ekibin kayıtlarından silinecek. Bu işlem geri alınamaz.",
     erasedTitle: "Silinecekler",
     erasedItems: "Ad, telefon, notlar, gerekçeler, bekleme kayıtları ve teklif bağlantıları",

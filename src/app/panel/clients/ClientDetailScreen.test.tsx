@@ -95,8 +95,11 @@ describe("erasing personal data", () => {
     expect(screen.getByText(/1 upcoming booking stays/)).toBeOnTheScreen();
   });
 
-  it("closes the screen once the server has erased the client", async () => {
-    const responses = { [route]: new Response(null, { status: 204 }) };
+  it.each([
+    ["erased", new Response(null, { status: 204 })],
+    ["already gone", buildErrorResponse(404, "not_found")],
+  ])("closes the screen when the client is %s", async (_case, response) => {
+    const responses = { [route]: response };
     const { isClosed } = await renderScreen(ClientDetailScreen, { params, responses });
     await pressButton(/Erase personal data/);
 

@@ -1,4 +1,3 @@
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -8,7 +7,6 @@ import { SyncBadge } from "@/app/panel/sync/components/SyncBadge";
 import { AppText } from "@/components/AppText";
 import { Avatar } from "@/components/Avatar";
 import { Card } from "@/components/Card";
-import { Icon } from "@/components/Icon";
 import { Column, Row } from "@/components/layout";
 import { spacing } from "@/constants/theme";
 import { useFormatters } from "@/contexts/useFormatters";
@@ -35,7 +33,6 @@ export const ClientCard = memo(function ClientCard({ client }: { client: Client 
             <SyncBadge recordId={client.id} />
           </Column>
         </ClientIdentity>
-        <Icon icon={ChevronRight} size={18} color="secondaryText" />
       </Row>
     </Card>
   );

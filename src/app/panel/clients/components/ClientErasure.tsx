@@ -13,6 +13,7 @@ import { useConfirm } from "@/components/sheets/useConfirm";
 import { useLocalState, useSyncEngine, useSyncStatus } from "@/contexts/store";
 import { useToast } from "@/contexts/toast";
 import { describeRequestError } from "@/i18n/errorMessages";
+import { ignoreErrorCode } from "@/lib/api/ignoreErrorCode";
 import type { Client } from "@/lib/api/types";
 import { hasUnsyncedClientChanges } from "@/lib/clients/unsyncedChanges";
 
@@ -27,7 +28,9 @@ export function ClientErasure({ client: { id, name } }: { client: Client }): Rea
   const isOnline = useSyncStatus((status) => status.isOnline);
   const hasUnsyncedChanges = useLocalState((state) => hasUnsyncedClientChanges(state, id));
   const erasure = useMutation({
-    mutationFn: () => apiClient.DELETE("/clients/{id}", { params: { path: { id } } }),
+    // The client is already gone if another phone erased them, or an earlier response was lost.
+    mutationFn: () =>
+      ignoreErrorCode("not_found", apiClient.DELETE("/clients/{id}", { params: { path: { id } } })),
     onSuccess() {
       void syncLoop.requestSync();
       showSuccess(t("clients.erasure.done"));

@@ -4,10 +4,9 @@ import { useTranslation } from "react-i18next";
 
 import { Card } from "@/components/Card";
 import { DateField } from "@/components/forms/DateField";
+import { FieldRow } from "@/components/forms/FieldRow";
 import { SelectField } from "@/components/forms/SelectField";
 import { SessionsField } from "@/components/forms/SessionsField";
-import { Row } from "@/components/layout";
-import { spacing } from "@/constants/theme";
 import { useToday } from "@/contexts/clock";
 import { useTable } from "@/contexts/store";
 import { getLatestEventDate } from "@/lib/dates";
@@ -47,14 +46,13 @@ export function ClosurePeriodFields({
         value={hallId.field.value ?? ALL_HALLS}
         onChange={(value) => hallId.field.onChange(value === ALL_HALLS ? null : value)}
       />
-      <Row gap={spacing.small} align="flex-start">
+      <FieldRow>
         <DateField
           label={t("closures.form.dateFrom")}
           value={dateFrom.field.value}
           onChange={setFirstDate}
           minimumDate={today}
           maximumDate={latestDate}
-          isFlexible
         />
         <DateField
           label={t("closures.form.dateTo")}
@@ -63,9 +61,8 @@ export function ClosurePeriodFields({
           minimumDate={dateFrom.field.value}
           maximumDate={latestDate}
           error={dateTo.fieldState.error?.message}
-          isFlexible
         />
-      </Row>
+      </FieldRow>
       <SessionsField
         label={t("closures.form.sessions")}
         value={sessions.field.value}

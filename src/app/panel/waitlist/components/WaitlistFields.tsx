@@ -5,10 +5,9 @@ import { useTranslation } from "react-i18next";
 import { ClientPicker } from "@/app/panel/clients/components/ClientPicker";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
+import { FieldRow } from "@/components/forms/FieldRow";
 import { SelectField } from "@/components/forms/SelectField";
 import { FormTextField } from "@/components/forms/TextField";
-import { Row } from "@/components/layout";
-import { spacing } from "@/constants/theme";
 import { EVENT_TYPES } from "@/lib/bookings/eventTypes";
 
 import type { WaitlistFormInput, WaitlistFormOutput } from "../waitlistForm";
@@ -29,13 +28,12 @@ export function WaitlistFields({ control }: WaitlistFieldsProps): ReactNode {
         isInvalid={client.fieldState.invalid}
       />
       <Card>
-        <Row gap={spacing.small} align="flex-start">
+        <FieldRow>
           <SelectField
             label={t("waitlist.form.eventType")}
             options={EVENT_TYPES.map((value) => ({ value, label: t(`common.eventType.${value}`) }))}
             value={eventType.field.value}
             onChange={eventType.field.onChange}
-            isFlexible
           />
           <FormTextField
             control={control}
@@ -43,9 +41,8 @@ export function WaitlistFields({ control }: WaitlistFieldsProps): ReactNode {
             label={t("waitlist.form.guestCount")}
             placeholder={t("waitlist.form.optional")}
             inputMode="numeric"
-            isFlexible
           />
-        </Row>
+        </FieldRow>
         <FormTextField
           control={control}
           name="notes"
