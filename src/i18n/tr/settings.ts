@@ -3,8 +3,8 @@ import type { settings as english } from "../en/settings";
 export const settings: typeof english = {
   reminders: "Hatırlatmalar",
   remindersHint: {
-    owner: "Etkinlik ve ödeme hatırlatmaları sabah 09:00’da gelir.",
-    staff: "Etkinlik hatırlatmaları sabah 09:00’da gelir.",
+    owner: "Etkinlik ve ödeme hatırlatmaları 09:00’da gelir.",
+    staff: "Etkinlik hatırlatmaları 09:00’da gelir.",
   },
   leadTime: {
     eventLeadDays: "Yaklaşan etkinlikler",

@@ -11,7 +11,7 @@ export const trial: typeof english = {
   warningTitle_other: "Deneme {{count}} gün sonra bitiyor",
   warningMessage: "Devam etmek için desteğe yazın.",
   readOnlyTitle: "Deneme bitti: düzenleme kapalı",
-  readOnlyMessage: "Kayıtlarınız duruyor. Desteğe yazın.",
+  readOnlyMessage: "Kayıtlarınız duruyor. Devam etmek için desteğe yazın.",
   contactSupport: "Desteğe yazın",
   mailSubject: "Telli: {{name}}",
   mailBody: "İşletme: {{name}}\r\nİşletme kimliği: {{id}}\r\n\r\n",
