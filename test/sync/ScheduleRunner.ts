@@ -1,5 +1,6 @@
 import type { Change, PendingChange } from "@/lib/sync/changes";
 import { findChangeToCorrect } from "@/lib/sync/corrections";
+import { listUnsentChanges } from "@/lib/sync/queue";
 import { findBookingId } from "@/lib/sync/syncStates";
 
 import type { TestDevice } from "./TestDevice";
@@ -106,8 +107,8 @@ export class ScheduleRunner {
         : buildBookingUpdate({ ...change.payload, ...fields }, change.recordId);
     await device.engine.correctChange(id, [correction]);
 
-    // The form's notes replace all notes that were queued for this booking.
-    for (const { entity, recordId, payload } of queue) {
+    // The form's notes replace all unsent notes of this booking.
+    for (const { entity, recordId, payload } of listUnsentChanges(queue)) {
       if (entity !== "bookings" || recordId !== change.recordId) continue;
       this.expectedMarkers.delete(payload.notes ?? "");
     }
