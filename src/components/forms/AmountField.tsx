@@ -16,6 +16,9 @@ import { optionalAmountSchema } from "@/lib/money/amountSchemas";
 
 import { TextField, type TextFieldProps } from "./TextField";
 
+/** Longer than any spelling of the largest amount. */
+const MAX_TEXT_LENGTH = 40;
+
 interface BaseAmountFieldProps extends Omit<TextFieldProps, "value" | "onChange" | "onChangeText"> {
   isLarge?: boolean;
 }
@@ -63,6 +66,7 @@ export function AmountField({
       error={spellingError ?? error}
       selection={selection}
       inputMode="decimal"
+      maxLength={MAX_TEXT_LENGTH}
       autoComplete="off"
       autoCorrect={false}
       placeholder="0"

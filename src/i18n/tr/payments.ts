@@ -102,7 +102,7 @@ export const payments: typeof english = {
     receiptPending: "Makbuz, kayıt gönderildikten sonra hazır olacak.",
   },
   void: {
-    action: "İptal et",
+    action: "Kaydı iptal et",
     title: "Bu kayıt iptal edilsin mi?",
     message: "Kayıt listede üstü çizili kalır ve hesaba katılmaz. Bu işlem geri alınamaz.",
     reason: "İptal nedeni",

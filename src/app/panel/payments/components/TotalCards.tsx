@@ -15,7 +15,7 @@ import { DUE_PERIODS, sumDuesByPeriod, sumReceivedByMethod } from "@/lib/money/o
 import { PAYMENT_METHODS } from "@/lib/money/payments";
 import { getMonth } from "@/lib/months";
 
-/** This month's takings by method, and the open balances by when they are due. */
+/** The amounts received this month by method, and the open balances by when they are due. */
 export function TotalCards({ dues }: { dues: readonly Due[] }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
