@@ -1,6 +1,8 @@
 export const calendar = {
   shareFreeDays: "Share free days",
+  shareFreeDaysShort: "Free days",
   newBooking: "New booking",
+  newBookingShort: "Booking",
   chooseMonth: "Choose a month",
   previousMonth: "Previous month",
   nextMonth: "Next month",
@@ -46,7 +48,7 @@ export const calendar = {
     book: "Book",
     optionExpiry: "Held until {{expiry}}",
     past: "This day has passed.",
-    readOnly: "The trial has ended, so new bookings can’t be added.",
+    readOnly: "The trial has ended, so this can’t be booked.",
     notAllowed: "Ask the owner for permission to add bookings.",
     closedWithoutReason: "Closed for bookings",
     otherHalls: "Other halls on this day",

@@ -2,7 +2,9 @@ import type { calendar as english } from "../en/calendar";
 
 export const calendar: typeof english = {
   shareFreeDays: "Boş günleri paylaş",
+  shareFreeDaysShort: "Boş günler",
   newBooking: "Yeni rezervasyon",
+  newBookingShort: "Rezervasyon",
   chooseMonth: "Ay seçin",
   previousMonth: "Önceki ay",
   nextMonth: "Sonraki ay",

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { act, screen } from "@testing-library/react-native";
 
+import type { RecordLists } from "@/lib/sync/tables";
 import { pressButton } from "@test/interactions";
 import {
   BOOKING_ID,
@@ -13,7 +14,6 @@ import {
   HALL_ID,
 } from "@test/records";
 import { renderScreen } from "@test/renderScreen";
-import type { RecordLists } from "@/lib/sync/tables";
 
 import { MoveBookingScreen } from "./MoveBookingScreen";
 

@@ -62,5 +62,5 @@ const useStyles = createStylesHook((colors) => ({
   },
   columns: { paddingHorizontal: GRID_PADDING, paddingVertical: spacing.small },
   year: { width: DATE_COLUMN_WIDTH, paddingLeft: spacing.small },
-  hall: { paddingHorizontal: 2 },
+  hall: { paddingHorizontal: spacing.tiny },
 }));

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { describeDate } from "@/app/panel/calendar/dayLabels";
 import { AppText } from "@/components/AppText";
 import { Divider } from "@/components/Divider";
 import { Column, Row } from "@/components/layout";
@@ -10,7 +11,6 @@ import { useFormatters } from "@/contexts/useFormatters";
 import { useHolidays } from "@/contexts/useHolidays";
 import type { Hall } from "@/lib/api/types";
 import type { DayResult } from "@/lib/availability/search";
-import { describeDate } from "@/app/panel/calendar/dayLabels";
 
 import { DATE_COLUMN_WIDTH, GRID_PADDING } from "../gridLayout";
 

@@ -9,28 +9,31 @@ import { Button } from "@/components/Button";
 import { spacing } from "@/constants/theme";
 import { usePermissions } from "@/contexts/membership";
 
-/** On a narrower screen, two labels fit on one line only without their icons. */
-const MIN_WIDTH_FOR_ICONS = 375;
+/** On a narrower screen, two full labels do not fit side by side. */
+const MIN_WIDTH_FOR_FULL_LABELS = 375;
 
 export function CalendarFooter({ hallId }: { hallId: string | null }): ReactNode {
   const { t } = useTranslation();
   const navigation = usePanelNavigation();
   const { canCreateBooking } = usePermissions();
-  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS || !canCreateBooking;
+  const hasShortLabels =
+    useWindowDimensions().width < MIN_WIDTH_FOR_FULL_LABELS && canCreateBooking;
 
   return (
     <>
       <Button
-        label={t("calendar.shareFreeDays")}
-        icon={hasIcons ? Share2 : undefined}
+        label={t(hasShortLabels ? "calendar.shareFreeDaysShort" : "calendar.shareFreeDays")}
+        accessibilityLabel={t("calendar.shareFreeDays")}
+        icon={Share2}
         variant="secondary"
         style={styles.button}
         onPress={() => navigation.navigate("ShareFreeDays", { hallId })}
       />
       {canCreateBooking && (
         <Button
-          label={t("calendar.newBooking")}
-          icon={hasIcons ? Plus : undefined}
+          label={t(hasShortLabels ? "calendar.newBookingShort" : "calendar.newBooking")}
+          accessibilityLabel={t("calendar.newBooking")}
+          icon={Plus}
           style={styles.button}
           onPress={() =>
             navigation.navigate("BookingForm", { defaults: hallId === null ? {} : { hallId } })

@@ -1,7 +1,7 @@
+import Minus from "lucide-react-native/icons/minus";
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Minus from "lucide-react-native/icons/minus";
 
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "center",
-    columnGap: spacing.gutter,
+    columnGap: spacing.gap,
     rowGap: spacing.tiny,
     marginTop: 2,
   },
