@@ -5,8 +5,16 @@ import { readBody } from "@/lib/api/apiClient";
 import { getBusinessDate } from "@/lib/dates";
 import { getYear } from "@/lib/months";
 
-import { getButton, openApp, t } from "../support/app";
-import { getDayCell, getMonthButton, getRadio, openDay, showMonth } from "../support/calendar";
+import { getButton, getField, openApp, t } from "../support/app";
+import {
+  expectSessionStatus,
+  getDayCell,
+  getMonthButton,
+  getRadio,
+  openDay,
+  showMonth,
+  startBooking,
+} from "../support/calendar";
 import { createBusiness, createMemberApiClient, setTrial } from "../support/devServer";
 import { expect, test } from "../support/fixtures";
 
@@ -94,4 +102,20 @@ test("calendar without a hall", async ({ page, saveScreenshot }) => {
   await openApp(page, owner);
   await expect(page.getByText(t("calendar.noHall.title"))).toBeVisible();
   await saveScreenshot("calendar-no-hall");
+});
+
+test("an option that waits to sync", async ({ page, saveScreenshot }) => {
+  const date = `${Number(getYear(today)) + 1}-07-15`;
+  await openApp(page, (await createBusiness("empty")).owner);
+  await startBooking(page, date, "evening", "hold");
+  await page.context().setOffline(true);
+  await getField(page, t("clients.name")).fill("Çağrı Şen");
+  await getField(page, t("clients.phone")).fill("0542 000 11 22");
+  await getField(page, t("bookingForm.guestCount")).fill("350");
+  await getButton(page, t("bookingForm.saveOption")).click();
+
+  await expectSessionStatus(page, date, "evening", "option");
+  await saveScreenshot("calendar-pending");
+  await getDayCell(page, date).click();
+  await saveScreenshot("day-pending");
 });
