@@ -22,6 +22,11 @@ function buildConflictedChange(change: Change) {
   });
 }
 
+async function saveAsDaytime() {
+  await pressControl("radio", "Daytime");
+  await pressButton("Save booking");
+}
+
 describe("editing", () => {
   function renderEditForm(bookings = [buildBooking()]) {
     return renderScreen(BookingFormScreen, {
@@ -105,11 +110,6 @@ describe("correcting a rejected create", () => {
     });
   }
 
-  async function saveAsDaytime() {
-    await pressControl("radio", "Daytime");
-    await pressButton("Save booking");
-  }
-
   it("shows the conflict at the session field when it opens", async () => {
     await renderCorrection();
 
@@ -153,21 +153,29 @@ describe("correcting a rejected create", () => {
   });
 });
 
-it("corrects the confirmation of an expired option whose slot was taken", async () => {
-  const confirmation = buildConflictedChange(
-    buildUpdate({ status: "booked", previousStatus: "option" }),
-  );
-  const expiredOption = buildBooking({ status: "cancelled", cancellationCause: "expired" });
-  const { getQueue } = await renderScreen(BookingFormScreen, {
-    params: { bookingId: BOOKING_ID, rejectedChangeId: confirmation.id },
-    records: { bookings: [expiredOption, OTHER_BOOKING] },
-    queue: [confirmation],
+describe("correcting a rejected confirmation", () => {
+  async function saveCorrection(cancellationCause: "expired" | "manual") {
+    const confirmation = buildConflictedChange(
+      buildUpdate({ status: "booked", previousStatus: "option" }),
+    );
+    const { getQueue } = await renderScreen(BookingFormScreen, {
+      params: { bookingId: BOOKING_ID, rejectedChangeId: confirmation.id },
+      records: {
+        bookings: [buildBooking({ status: "cancelled", cancellationCause }), OTHER_BOOKING],
+      },
+      queue: [confirmation],
+    });
+    await saveAsDaytime();
+    return getQueue().map(({ payload }) => payload);
+  }
+
+  it("books an option that has expired meanwhile", async () => {
+    expect(await saveCorrection("expired")).toEqual([
+      { ...SLOT, session: "day", status: "booked", previousStatus: "cancelled" },
+    ]);
   });
-  await pressControl("radio", "Daytime");
 
-  await pressButton("Save booking");
-
-  expect(getQueue()).toMatchObject([
-    { payload: { session: "day", status: "booked", previousStatus: "cancelled" } },
-  ]);
+  it("does not reinstate an option that a member has cancelled meanwhile", async () => {
+    expect(await saveCorrection("manual")).toEqual([{ ...SLOT, session: "day" }]);
+  });
 });

@@ -8,9 +8,11 @@ import { listActiveHalls } from "@/lib/halls";
 
 import type { BookingFieldsInput } from "./bookingForm";
 
-/** `presetFields` are the route's defaults or a rejected change's payload. */
+/** The route's defaults, or a rejected change's payload. */
+type PresetFields = Partial<Booking> & { previousStatus?: BookingStatus };
+
 export function buildInitialValues(
-  presetFields: Partial<Booking>,
+  presetFields: PresetFields,
   context: DraftContext,
 ): BookingFieldsInput {
   const { initialBooking, tables, now } = context;
@@ -36,13 +38,16 @@ export function buildInitialValues(
 }
 
 function getInitialStatus(
-  { status, optionExpiresAt }: Partial<Booking>,
+  { status, previousStatus }: PresetFields,
   { initialBooking, now }: DraftContext,
 ): BookingStatus {
   if (!initialBooking) return status ?? "booked";
   const currentStatus = getEffectiveStatus(initialBooking, now);
   if (currentStatus === "booked" || currentStatus === "completed") return currentStatus;
+  // Correcting a change made to an option must not undo a member's later cancellation.
+  if (previousStatus === "option" && initialBooking.cancellationCause === "manual")
+    return "cancelled";
   if (status === "option" || status === "booked") return status;
   // An extension names no status.
-  return optionExpiresAt ? "option" : currentStatus;
+  return previousStatus === "option" ? "option" : currentStatus;
 }
