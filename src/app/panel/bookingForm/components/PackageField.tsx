@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { SelectField } from "@/components/forms/SelectField";
 import { useTable } from "@/contexts/store";
+import { listActivePackages } from "@/lib/packages/packages";
 
 import type { BookingForm } from "../bookingForm";
 
@@ -13,10 +14,11 @@ const NO_PACKAGE = "none";
 export function PackageField({ form: { control } }: { form: BookingForm }): ReactNode {
   const { t } = useTranslation();
   const { field, formState } = useController({ control, name: "packageId" });
-  const options = [...useTable("packages").values()]
-    .filter(({ id, archived }) => !archived || id === formState.defaultValues?.packageId)
-    .map(({ id, name }) => ({ value: id, label: name }))
-    .sort((first, second) => first.label.localeCompare(second.label, "tr"));
+  const packages = useTable("packages");
+  const initialPackage = packages.get(formState.defaultValues?.packageId ?? "");
+  const options = listActivePackages(packages)
+    .concat(initialPackage?.archived ? [initialPackage] : [])
+    .map(({ id, name }) => ({ value: id, label: name }));
   if (options.length === 0) return null;
 
   return (
