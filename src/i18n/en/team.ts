@@ -54,9 +54,9 @@ export const team = {
   },
   remove: {
     action: "Remove from team",
-    title: "Remove {{name}}?",
+    title: "Remove from the team?",
     message:
-      "They lose access at once, and changes their phone hasn’t sent won’t arrive. The bookings they entered stay.",
+      "{{name}} loses access at once, and changes their phone hasn’t sent won’t arrive. The bookings they entered stay.",
     confirm: "Remove",
     done: "Removed from the team",
   },

@@ -56,9 +56,9 @@ export const team: typeof english = {
   },
   remove: {
     action: "Ekipten çıkar",
-    title: "{{name}} ekipten çıkarılsın mı?",
+    title: "Ekipten çıkarılsın mı?",
     message:
-      "Erişimi hemen kesilir, telefonundan gönderilmemiş değişiklikler size ulaşmaz. Girdiği rezervasyonlar kalır.",
+      "{{name}} erişimini hemen kaybeder; telefonundan gönderilmemiş değişiklikler size ulaşmaz. Girdiği rezervasyonlar kalır.",
     confirm: "Çıkar",
     done: "Ekipten çıkarıldı",
   },

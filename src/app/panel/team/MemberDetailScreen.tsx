@@ -26,8 +26,8 @@ export function MemberDetailScreen({
 
   async function removeMember({ id, name }: Member): Promise<void> {
     const isRemoved = await confirmDeletion({
-      title: t("team.remove.title", { name }),
-      message: t("team.remove.message"),
+      title: t("team.remove.title"),
+      message: t("team.remove.message", { name }),
       confirmLabel: t("team.remove.confirm"),
       successMessage: t("team.remove.done"),
       sendRequest() {

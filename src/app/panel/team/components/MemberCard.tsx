@@ -34,9 +34,7 @@ export function MemberCard({ member, onPress }: MemberCardProps): ReactNode {
               {member.email}
             </AppText>
           </Column>
-          {onPress ? (
-            <PermissionBadges flags={member} />
-          ) : (
+          {!onPress && (
             <Row>
               <Badge tone="neutral" label={t(`common.role.${member.role}`)} />
             </Row>
@@ -44,6 +42,7 @@ export function MemberCard({ member, onPress }: MemberCardProps): ReactNode {
         </Column>
         {onPress && <Icon icon={ChevronRight} size={18} color="secondaryText" />}
       </Row>
+      {onPress && <PermissionBadges flags={member} />}
     </Card>
   );
 }
