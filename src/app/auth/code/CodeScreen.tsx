@@ -41,6 +41,12 @@ export function CodeScreen({ route, navigation }: AuthScreenProps<"Code">): Reac
   });
   const { field, fieldState } = useController({ control: form.control, name: "code" });
 
+  function showRefusal(message: string): void {
+    haptics.playError();
+    form.setValue("code", "");
+    form.setError("code", { message });
+  }
+
   const verifyRequest = useFormRequest(form, async ({ code }) => {
     const result = await verifier.verifyCode({ challengeId, code, deviceName: device.name });
     if (result.status !== "verified") showRefusal(t(`auth.code.errors.${result.status}`));
@@ -54,12 +60,6 @@ export function CodeScreen({ route, navigation }: AuthScreenProps<"Code">): Reac
     verifyRequest.clearError();
     showSuccess(t("auth.code.resent"));
   });
-
-  function showRefusal(message: string): void {
-    haptics.playError();
-    form.setValue("code", "");
-    form.setError("code", { message });
-  }
 
   function changeCode(code: string): void {
     form.clearErrors();

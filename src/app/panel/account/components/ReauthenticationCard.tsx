@@ -45,6 +45,7 @@ export function ReauthenticationCard({
           label={t("account.reauthentication.currentPassword")}
           autoComplete="current-password"
           returnKeyType={onNext ? "next" : "done"}
+          submitBehavior={onNext ? "submit" : "blurAndSubmit"}
           onSubmitEditing={onNext}
         />
       )}
