@@ -146,6 +146,14 @@ it("lists a booking that is coming up", async () => {
   expect(queryButton(/İlknur Işık/)).toBeOnTheScreen();
 });
 
+it("names the year of a booking that is coming up in another year", async () => {
+  await renderScreen(CalendarScreen, {
+    records: { bookings: [buildBooking({ date: "2028-07-15" })] },
+  });
+
+  expect(screen.getByText("Saturday, 15 July 2028")).toBeOnTheScreen();
+});
+
 it.each([
   ["Share free days", {}, "ShareFreeDays"],
   ["New booking", {}, "BookingForm"],
