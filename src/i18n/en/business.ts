@@ -1,6 +1,6 @@
 export const business = {
   title: "Business details",
-  previewHint: "Clients see these details on your cards, offers and contracts.",
+  previewHint: "Shown on your cards, offers and contracts.",
   name: "Business name",
   phone: "Phone",
   address: "Address",

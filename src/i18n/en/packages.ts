@@ -6,7 +6,11 @@ export const packages = {
   emptyViewerMessage: "The menus of this business will appear here as gold cards.",
   itemCount_one: "{{count}} item",
   itemCount_other: "{{count}} items",
-  card: { perGuest: "per guest", logo: "Logo of {{name}}" },
+  card: {
+    omittedItems: "and {{omittedCount}} more",
+    perGuest: "per guest",
+    logo: "Logo of {{name}}",
+  },
   editor: {
     name: "Package name",
     namePlaceholder: "Gold Menu",
@@ -15,6 +19,8 @@ export const packages = {
     notes: "Notes",
     notesHint: "Printed on the card, so clients read them.",
     previewItem: "Your menu appears here",
+    expandCard: "Show the whole card",
+    collapseCard: "Show less",
     save: "Save package",
     saved: "Package saved",
     copyName: "{{name}} (copy)",

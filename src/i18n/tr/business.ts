@@ -2,7 +2,7 @@ import type { business as english } from "../en/business";
 
 export const business: typeof english = {
   title: "İşletme bilgileri",
-  previewHint: "Müşteriler bu bilgileri kartlarda, tekliflerde ve sözleşmelerde görür.",
+  previewHint: "Kart, teklif ve sözleşmelerde görünür.",
   name: "İşletme adı",
   phone: "Telefon",
   address: "Adres",

@@ -8,7 +8,11 @@ export const packages: typeof english = {
   emptyViewerMessage: "İşletmenin menüleri burada altın kartlar olarak görünecek.",
   itemCount_one: "{{count}} çeşit",
   itemCount_other: "{{count}} çeşit",
-  card: { perGuest: "kişi başı", logo: "{{name}} logosu" },
+  card: {
+    omittedItems: "ve {{omittedCount}} çeşit daha",
+    perGuest: "kişi başı",
+    logo: "{{name}} logosu",
+  },
   editor: {
     name: "Paket adı",
     namePlaceholder: "Altın Menü",
@@ -17,6 +21,8 @@ export const packages: typeof english = {
     notes: "Notlar",
     notesHint: "Karta yazılır, müşteriler de okur.",
     previewItem: "Menünüz burada görünecek",
+    expandCard: "Kartın tamamını göster",
+    collapseCard: "Daha az göster",
     save: "Paketi kaydet",
     saved: "Paket kaydedildi",
     copyName: "{{name}} (kopya)",

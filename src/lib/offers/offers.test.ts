@@ -1,6 +1,6 @@
-import { buildOffer, buildTables, NOW, PACKAGE_ID } from "@test/records";
+import { buildOffer, buildPackage, buildTables, NOW, PACKAGE_ID } from "@test/records";
 
-import { getOfferStatus, sortOffersByActivity } from "./offers";
+import { getOfferStatus, listPackagesChosenFirst, sortOffersByActivity } from "./offers";
 
 const INSTANT = new Date(NOW).toISOString();
 
@@ -12,6 +12,14 @@ it.each([
   ["revoked", { chosenPackageId: PACKAGE_ID, revokedAt: INSTANT }],
 ])("gives the status %s to an offer with %j", (expected, fields) => {
   expect(getOfferStatus(buildOffer(fields), NOW)).toBe(expected);
+});
+
+it("lists the chosen package first and the others in their order", () => {
+  const packages = ["a", "b", "c"].map((id) => ({ ...buildPackage({ id }), pricePerGuest: null }));
+
+  const result = listPackagesChosenFirst(buildOffer({ packages, chosenPackageId: "c" }));
+
+  expect(result.map(({ id }) => id)).toEqual(["c", "a", "b"]);
 });
 
 it("sorts an old offer with a new answer first", () => {

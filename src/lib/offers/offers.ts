@@ -24,6 +24,12 @@ export function findChosenPackage(offer: Offer): OfferPackage | undefined {
   return offer.packages.find(({ id }) => id === offer.chosenPackageId);
 }
 
+export function listPackagesChosenFirst(offer: Offer): OfferPackage[] {
+  const chosenPackage = findChosenPackage(offer);
+  const otherPackages = offer.packages.filter((offerPackage) => offerPackage !== chosenPackage);
+  return chosenPackage ? [chosenPackage, ...otherPackages] : otherPackages;
+}
+
 /** Puts the offer that was sent or answered last first. */
 export const sortOffersByActivity = memoizeByIdentity((offers: Tables["offers"]) =>
   [...offers.values()].sort((first, second) =>

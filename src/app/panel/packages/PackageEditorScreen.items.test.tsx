@@ -65,12 +65,33 @@ it.each([
   expect(await savePackage()).toEqual({ items });
 });
 
-it("removes an item", async () => {
+describe("the card of a long menu", () => {
+  const items = Array.from({ length: 10 }, (_, index) => `Meze ${index + 1}`);
+
+  it("starts with a count in place of its last items", async () => {
+    await renderEditor(items);
+
+    expect(screen.getByText("and 3 more")).toBeOnTheScreen();
+  });
+
+  it("expands to show every item", async () => {
+    await renderEditor(items);
+
+    await pressButton("Show the whole card");
+
+    expect(screen.getByText("Meze 10")).toBeOnTheScreen();
+  });
+});
+
+it.each([
+  ["Çorba", ["Pilav", "Baklava"]],
+  ["Baklava", ["Çorba", "Pilav"]],
+])("removes %s", async (item, items) => {
   const { savePackage } = await renderEditor();
 
-  await pressButton("Remove Çorba");
+  await pressButton(`Remove ${item}`);
 
-  expect(await savePackage()).toEqual({ items: ["Pilav", "Baklava"] });
+  expect(await savePackage()).toEqual({ items });
 });
 
 it.each([

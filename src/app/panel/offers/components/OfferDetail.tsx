@@ -15,7 +15,12 @@ import { useNow } from "@/contexts/clock";
 import { usePermissions } from "@/contexts/membership";
 import { useTables } from "@/contexts/store";
 import type { Offer } from "@/lib/api/types";
-import { findChosenPackage, getOfferStatus, isOfferOpen } from "@/lib/offers/offers";
+import {
+  findChosenPackage,
+  getOfferStatus,
+  isOfferOpen,
+  listPackagesChosenFirst,
+} from "@/lib/offers/offers";
 
 import { useOfferLink } from "../useOfferLink";
 
@@ -75,7 +80,7 @@ export function OfferDetail({ offer }: { offer: Offer }): ReactNode {
         {booking && <BookingCard booking={booking} date={booking.date} />}
         <OfferActions offer={offer} isOpen={isOfferOpen(offer, now)} />
         <SectionTitle title={t("offers.detail.cards")} isInset />
-        {offer.packages.map((offerPackage) => (
+        {listPackagesChosenFirst(offer).map((offerPackage) => (
           <OfferedCard
             key={offerPackage.id}
             content={offerPackage}

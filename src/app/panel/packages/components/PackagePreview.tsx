@@ -11,9 +11,11 @@ import { Column } from "@/components/layout";
 import { spacing } from "@/constants/theme";
 import { useFormatters } from "@/contexts/useFormatters";
 import type { Package } from "@/lib/api/types";
-import { joinDetails } from "@/lib/text";
 
+import { abbreviateItems } from "../abbreviateItems";
 import { usePackagePrice } from "../usePackagePrice";
+
+const LINE_COUNT = 4;
 
 export interface PackageEntryProps {
   menuPackage: Package;
@@ -34,9 +36,13 @@ export function PackagePreview({ menuPackage, onPress }: PackageEntryProps): Rea
           <SyncBadge recordId={menuPackage.id} />
           <DividerOrnament />
         </Column>
-        <AppText numberOfLines={3} style={cardTextStyles.smallItem}>
-          {joinDetails(menuPackage.items)}
-        </AppText>
+        <Column gap={2}>
+          {abbreviateItems(menuPackage.items, LINE_COUNT).map((line, index) => (
+            <AppText key={index} numberOfLines={1} style={cardTextStyles.smallItem}>
+              {line}
+            </AppText>
+          ))}
+        </Column>
         <CardPrice pricePerGuest={pricePerGuest} language={language} isCompact />
       </GoldFrame>
     </Touchable>
