@@ -30,9 +30,12 @@ IdempotencyKeyHeader = Annotated[
 class Caller:
     context: AppContext
     member: Member
+    permissions: tuple[Permission, ...]
+    """The route needs any one of these. Empty if it is open to every member."""
     idempotency_key: str | None
 
     def begin_read(self) -> AbstractContextManager[BusinessScope]:
+        self.require_permission()
         return begin_business_read(self.context, self.member.business_id, actor=self.member)
 
     @contextmanager
@@ -41,10 +44,24 @@ class Caller:
         with begin_business_write(self.context, business_id, actor=self.member) as scope:
             if self.idempotency_key is not None:
                 claim_idempotency_key(scope, member_id=self.member.id, key=self.idempotency_key)
+            if not self.member.is_owner:
+                self.refresh_member(scope)
+            self.require_permission()
             if scope.business.is_read_only(scope.now) and not is_allowed_after_trial:
                 message = f"the trial ended at {scope.business.trial_ends_at.isoformat()}"
                 raise DomainError(ErrorCode.TRIAL_EXPIRED, message)
             yield scope
+
+    def refresh_member(self, scope: WriteScope) -> None:
+        """The owner may have changed or removed `member` while the request waited for the lock."""
+        scope.db_session.add(self.member)
+        scope.db_session.refresh(self.member)
+        if self.member.deleted_at is not None:
+            raise DomainError(ErrorCode.UNAUTHENTICATED, "the token's membership has ended")
+
+    def require_permission(self) -> None:
+        if self.permissions:
+            require_any_permission(self.member, *self.permissions)
 
 
 def authorize_caller(*permissions: Permission) -> Callable[..., Awaitable[Caller]]:
@@ -55,9 +72,12 @@ def authorize_caller(*permissions: Permission) -> Callable[..., Awaitable[Caller
     ) -> Caller:
         if principal.member is None:
             raise DomainError(ErrorCode.BUSINESS_REQUIRED, "the user belongs to no business")
-        if permissions:
-            require_any_permission(principal.member, *permissions)
-        return Caller(context, principal.member, idempotency_key)
+        caller = Caller(context, principal.member, permissions, idempotency_key)
+        # A key may belong to a write that was committed before a permission flag was withdrawn.
+        # Only `begin_write` can tell. A role never changes, so its check need not wait.
+        if idempotency_key is None or Permission.MANAGE_BUSINESS in permissions:
+            caller.require_permission()
+        return caller
 
     return get_caller
 

@@ -1,7 +1,8 @@
 from collections import Counter
+from datetime import timedelta
 
 from tests.support.concurrency import run_concurrently
-from tests.support.records import build_hall
+from tests.support.records import build_booking, build_client, build_hall, patch_record
 
 HEADERS = {"Idempotency-Key": "change-1"}
 
@@ -33,3 +34,27 @@ def test_refused_write_leaves_its_key_unused(owner_client, hall):
     response = owner_client.post("/halls", json=build_hall(), headers=HEADERS)
 
     assert response.status_code == 201
+
+
+def test_repeated_write_returns_204_after_its_permission_is_withdrawn(
+    owner_client, staff_client, hall, client
+):
+    body = build_booking(hall, client)
+    staff_client.post("/bookings", json=body, headers=HEADERS).raise_for_status()
+    patch_record(owner_client, f"/members/{staff_client.member.id}", {"canCreateBooking": False})
+
+    assert staff_client.post("/bookings", json=body, headers=HEADERS).status_code == 204
+
+
+def test_repeated_write_returns_204_after_the_trial(owner_client, clock):
+    body = build_hall()
+    owner_client.post("/halls", json=body, headers=HEADERS).raise_for_status()
+    clock.advance_time(timedelta(days=15))
+
+    assert owner_client.post("/halls", json=body, headers=HEADERS).status_code == 204
+
+
+def test_key_of_another_member_is_not_a_repeat(owner_client, staff_client):
+    owner_client.post("/clients", json=build_client(), headers=HEADERS).raise_for_status()
+
+    assert staff_client.post("/clients", json=build_client(), headers=HEADERS).status_code == 201
