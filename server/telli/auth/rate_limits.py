@@ -8,6 +8,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import timedelta
+from ipaddress import AddressValueError, IPv6Address, IPv6Network
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -32,13 +33,24 @@ PASSWORDS_PER_EMAIL = RateLimit("passwords_per_email", 10, timedelta(minutes=15)
 INVITE_CODES_PER_USER = RateLimit("invite_codes_per_user", 10, timedelta(minutes=15))
 # Mobile carriers put many users behind one address.
 ATTEMPTS_PER_IP = RateLimit("attempts_per_ip", 600, timedelta(hours=1))
+IPV6_SUBSCRIBER_PREFIX_LENGTH = 64
 
 SubjectsByLimit = dict[RateLimit, str]
 """The e-mail address, user id or IP address whose attempts each limit counts."""
 
 
+def normalize_ip_address(host: str) -> str:
+    """Reduce an IPv6 `host` to its network, in which one subscriber can use every address."""
+    try:
+        address = IPv6Address(host)
+    except AddressValueError:
+        return host
+    network = IPv6Network((int(address), IPV6_SUBSCRIBER_PREFIX_LENGTH), strict=False)
+    return str(address.ipv4_mapped or network.network_address)
+
+
 async def get_ip_address(request: Request) -> str:
-    return request.client.host if request.client else ""
+    return normalize_ip_address(request.client.host) if request.client else ""
 
 
 IpAddress = Annotated[str, Depends(get_ip_address)]

@@ -39,14 +39,15 @@ def repeat_request(send_request, api_client, request_count):
     return Counter(response.status_code for response in responses)
 
 
+def use_all_attempts_but_one(context, ip_address):
+    with context.database.write_sessionmaker.begin() as db_session:
+        [(limit, counter)] = lock_counters(context, db_session, {ATTEMPTS_PER_IP: ip_address})
+        counter.attempt_timestamps = [context.clock().timestamp()] * (limit.max_attempt_count - 1)
+
+
 @pytest.fixture
 def shared_ip_client(app, context):
-    """Sends from an IP address that has one attempt left."""
-    with context.database.write_sessionmaker.begin() as db_session:
-        [(limit, counter)] = lock_counters(
-            context, db_session, {ATTEMPTS_PER_IP: SHARED_IP_ADDRESS}
-        )
-        counter.attempt_timestamps = [context.clock().timestamp()] * (limit.max_attempt_count - 1)
+    use_all_attempts_but_one(context, SHARED_IP_ADDRESS)
     return TestClient(app, client=(SHARED_IP_ADDRESS, 50_000))
 
 
@@ -127,3 +128,21 @@ def test_ip_limit_does_not_affect_another_ip_address(anonymous_client, shared_ip
     repeat_request(post_code_request, shared_ip_client, 6)
 
     assert post_code_request(anonymous_client).status_code == 200
+
+
+@pytest.mark.parametrize(
+    ("limited_address", "ip_address", "expected_counts"),
+    [
+        ("2001:db8::", "2001:db8::1:2", {200: 1, 429: 1}),
+        ("2001:db8::", "2001:db8:0:1::", {200: 2}),
+        ("192.0.2.1", "::ffff:192.0.2.1", {200: 1, 429: 1}),
+    ],
+    ids=["same-ipv6-network", "other-ipv6-network", "ipv4-mapped"],
+)
+def test_ip_limit_counts_the_addresses_of_one_subscriber_together(
+    app, context, limited_address, ip_address, expected_counts
+):
+    use_all_attempts_but_one(context, limited_address)
+    api_client = TestClient(app, client=(ip_address, 50_000))
+
+    assert repeat_request(post_code_request, api_client, 2) == expected_counts

@@ -10,6 +10,7 @@ from dev.storage import open_memory_storage
 from telli.jobs.runner import run_all_jobs
 from tests.support.jobs import create_expiring_option
 from tests.support.records import create_hall
+from tests.support.sign_in import get_account, sign_in_with_code, sign_up
 
 
 @pytest.fixture
@@ -39,3 +40,10 @@ def test_write_reaches_an_open_socket(app, owner_client):
         create_hall(owner_client)
 
         assert websocket.receive_json() == {"revision": revision + 1}
+
+
+def test_code_sign_in_finds_the_existing_account(app):
+    """Sign-in uses PostgreSQL's ON CONFLICT construct, whose SQL SQLite shares."""
+    expected_user = get_account(sign_up(app))["user"]
+
+    assert get_account(sign_in_with_code(app))["user"] == expected_user
