@@ -1,9 +1,10 @@
 """Erases a client's personal data, including the free text that may name them."""
 
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 
 from telli.bookings.models import Booking
 from telli.clients.models import Client
@@ -25,6 +26,8 @@ def erase_client(scope: WriteScope, client_id: UUID) -> None:
     client.phone = None
     client.notes = ""
     clear_booking_text(scope, client_id)
+    for reassignment in list_reassignments(scope, client_id):
+        clear_text_before_reassignment(scope, reassignment)
 
     entries = select_records(scope, WaitlistEntry).filter_by(client_id=client_id)
     for entry in scope.db_session.scalars(entries).all():
@@ -46,12 +49,37 @@ def clear_booking_text(scope: WriteScope, client_id: UUID) -> None:
     for payment in scope.db_session.scalars(payments):
         payment.void_reason = ""
 
-    history = select(HistoryEntry).where(
-        HistoryEntry.business_id == scope.business_id, HistoryEntry.booking_id.in_(booking_ids)
-    )
+    history = select_history(scope).where(HistoryEntry.booking_id.in_(booking_ids))
     for entry in scope.db_session.scalars(history):
         entry.old_values = omit_free_text(entry.old_values)
         entry.new_values = omit_free_text(entry.new_values)
+
+
+def list_reassignments(scope: WriteScope, client_id: UUID) -> Sequence[HistoryEntry]:
+    """List the changes that gave one of the client's bookings to another client."""
+    previous_client_id = HistoryEntry.old_values["client_id"].as_string()
+    statement = select_history(scope).where(previous_client_id == str(client_id))
+    return scope.db_session.scalars(statement).all()
+
+
+def clear_text_before_reassignment(scope: WriteScope, reassignment: HistoryEntry) -> None:
+    """The booking keeps its current notes: they now belong to its new client."""
+    payments = select_records(scope, Payment).where(
+        Payment.booking_id == reassignment.booking_id, Payment.voided_at <= reassignment.created_at
+    )
+    for payment in scope.db_session.scalars(payments):
+        payment.void_reason = ""
+
+    history = select_history(scope).filter_by(booking_id=reassignment.booking_id)
+    for entry in scope.db_session.scalars(history):
+        # The old values of a later entry may hold earlier text.
+        entry.old_values = omit_free_text(entry.old_values)
+        if entry.id < reassignment.id:
+            entry.new_values = omit_free_text(entry.new_values)
+
+
+def select_history(scope: WriteScope) -> Select[HistoryEntry]:
+    return select(HistoryEntry).filter_by(business_id=scope.business_id)
 
 
 def omit_free_text(values: dict[str, Any]) -> dict[str, Any]:

@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 from telli.orm import Model
 from tests.support.calendar import (
     change_status,
@@ -7,13 +9,14 @@ from tests.support.calendar import (
     move_booking,
     patch_booking,
 )
+from tests.support.offers import create_offer, get_offer
+from tests.support.payments import void_payment
 from tests.support.records import (
     build_booking,
     create_booking,
     create_client,
     create_package,
     create_payment,
-    post_record,
     pull_records,
     set_total_amount,
 )
@@ -46,8 +49,7 @@ def test_erasure_leaves_the_name_in_no_table(engine, owner_client, hall):
     patch_booking(owner_client, booking, notes="Zeynep ile Cem").raise_for_status()
     create_waitlist_entry(owner_client, hall, client, notes="Zeynep arayacak")
     set_total_amount(owner_client, booking, 100_000_00)
-    void_path = f"/payments/{create_payment(owner_client, booking)['id']}/void"
-    owner_client.post(void_path, json={"reason": "Zeynep ödemedi"}).raise_for_status()
+    void_payment(owner_client, create_payment(owner_client, booking), "Zeynep ödemedi")
     change_status(
         owner_client, booking, "cancelled", cancellationReason="Zeynep"
     ).raise_for_status()
@@ -55,6 +57,34 @@ def test_erasure_leaves_the_name_in_no_table(engine, owner_client, hall):
     erase_client(owner_client, client)
 
     assert list_tables_containing(engine, "Zeynep") == []
+
+
+def test_erasure_clears_the_earlier_text_of_a_reassigned_booking(
+    engine, owner_client, hall, client
+):
+    former_client = create_client(owner_client, name="Zeynep Kaya")
+    booking = create_booking(owner_client, hall, former_client, notes="Zeynep ile Can")
+    set_total_amount(owner_client, booking, 100_000_00)
+    void_payment(owner_client, create_payment(owner_client, booking), "Zeynep ödemedi")
+    patch_booking(owner_client, booking, clientId=client["id"]).raise_for_status()
+    patch_booking(owner_client, booking, notes="Davul").raise_for_status()
+
+    erase_client(owner_client, former_client)
+
+    assert list_tables_containing(engine, "Zeynep") == []
+
+
+def test_erasure_keeps_the_later_text_of_a_reassigned_booking(owner_client, clock, client, booking):
+    patch_booking(owner_client, booking, clientId=create_client(owner_client)["id"], notes="Davul")
+    clock.advance_time(timedelta(days=1))
+    set_total_amount(owner_client, booking, 100_000_00)
+    void_payment(owner_client, create_payment(owner_client, booking), "Yanlış tutar")
+
+    erase_client(owner_client, client)
+
+    assert get_booking(owner_client, booking)["notes"] == "Davul"
+    assert pull_records(owner_client, "payments")[0]["voidReason"] == "Yanlış tutar"
+    assert list_history(owner_client, booking)[0]["newValues"]["voidReason"] == "Yanlış tutar"
 
 
 def test_erasure_keeps_bookings_and_amounts(owner_client, client, booking):
@@ -85,13 +115,11 @@ def test_erasure_removes_waitlist_entries(owner_client, hall, client):
 
 
 def test_erasure_revokes_offers(owner_client, client):
-    package = create_package(owner_client)
-    body = {"clientId": client["id"], "packageIds": [package["id"]], "showPrices": False}
-    offer = post_record(owner_client, "/offers", body)
+    offer = create_offer(owner_client, client, [create_package(owner_client)])
 
     erase_client(owner_client, client)
 
-    assert owner_client.get(f"/offers/{offer['id']}").json()["revokedAt"] == "2027-06-08T09:00:00Z"
+    assert get_offer(owner_client, offer)["revokedAt"] == "2027-06-08T09:00:00Z"
 
 
 def test_booking_of_an_erased_client_can_be_moved(owner_client, client, booking):
