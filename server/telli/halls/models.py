@@ -19,3 +19,7 @@ class Hall(SyncedModel):
     capacity: Mapped[int]
     sessions: Mapped[list[str]] = mapped_column(JSON)
     archived: Mapped[bool] = mapped_column(default=False)
+
+    @property
+    def bookable_sessions(self) -> set[str]:
+        return set() if self.archived else set(self.sessions)

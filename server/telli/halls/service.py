@@ -27,9 +27,10 @@ def create_hall(scope: WriteScope, body: HallCreate) -> Hall:
 
 def update_hall(scope: WriteScope, hall_id: UUID, body: HallUpdate) -> Hall:
     hall = get_record(scope, Hall, hall_id)
+    previous_sessions = hall.bookable_sessions
     apply_patch(hall, body)
     check_hall_count(scope)
-    check_future_bookings(scope, hall)
+    check_removed_sessions(scope, hall, previous_sessions - hall.bookable_sessions)
     return hall
 
 
@@ -41,13 +42,11 @@ def check_hall_count(scope: WriteScope) -> None:
         raise DomainError(ErrorCode.HALL_LIMIT_REACHED, message)
 
 
-def check_future_bookings(scope: WriteScope, hall: Hall) -> None:
-    """Refuse a `hall` that no longer offers a session that one of its future bookings uses."""
-    offered_sessions = [] if hall.archived else hall.sessions
+def check_removed_sessions(scope: WriteScope, hall: Hall, removed_sessions: set[str]) -> None:
     statement = select_occupying_bookings(scope).where(
         Booking.hall_id == hall.id,
         Booking.date >= scope.today,
-        Booking.session.not_in(offered_sessions),
+        Booking.session.in_(removed_sessions),
     )
     booking_ids = scope.db_session.scalars(statement.with_only_columns(Booking.id)).all()
     if booking_ids:

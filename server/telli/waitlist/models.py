@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from telli.bookings.models import EventType
+from telli.bookings.models import EventType, Slot
 from telli.halls.models import HallSession
 from telli.tenancy.models import SyncedModel, build_synced_indexes, build_tenant_foreign_key
 
@@ -25,3 +25,7 @@ class WaitlistEntry(SyncedModel):
     event_type: Mapped[EventType]
     guest_count: Mapped[int | None]
     notes: Mapped[str] = mapped_column(default="")
+
+    @property
+    def slot(self) -> Slot:
+        return Slot(self.hall_id, self.date, self.session)

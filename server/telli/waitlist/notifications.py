@@ -3,6 +3,7 @@ from collections.abc import Iterable
 from sqlalchemy import tuple_
 
 from telli.bookings.models import Slot
+from telli.halls.models import Hall
 from telli.members.queries import list_members
 from telli.notifications.models import Notification, NotificationKind
 from telli.notifications.service import enqueue_notification
@@ -27,13 +28,16 @@ def notify_freed_slots(scope: WriteScope, slots: Iterable[Slot]) -> None:
 
 
 def list_first_entries(scope: WriteScope, slots: list[Slot]) -> list[WaitlistEntry]:
-    """Return the oldest entry of each slot that has any."""
+    """Return the oldest entry of each slot that its hall still offers."""
     statement = (
         select_records(scope, WaitlistEntry)
+        .join(Hall)
+        .add_columns(Hall)
         .where(tuple_(WaitlistEntry.hall_id, WaitlistEntry.date, WaitlistEntry.session).in_(slots))
         .order_by(WaitlistEntry.created_at, WaitlistEntry.revision)
     )
     entries_by_slot: dict[Slot, WaitlistEntry] = {}
-    for entry in scope.db_session.scalars(statement):
-        entries_by_slot.setdefault(Slot(entry.hall_id, entry.date, entry.session), entry)
+    for entry, hall in scope.db_session.execute(statement):
+        if entry.session in hall.bookable_sessions:
+            entries_by_slot.setdefault(entry.slot, entry)
     return list(entries_by_slot.values())

@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+import pytest
+
 from tests.support.calendar import (
     advance_to_expiry,
     change_status,
@@ -9,7 +11,13 @@ from tests.support.calendar import (
     move_booking,
     run_booking_jobs,
 )
-from tests.support.records import cancel_booking, create_booking, create_client, pull_records
+from tests.support.records import (
+    cancel_booking,
+    create_booking,
+    create_client,
+    patch_record,
+    pull_records,
+)
 
 
 def test_cancellation_notifies_every_member(owner_client, staff_client, booking, entry):
@@ -70,6 +78,18 @@ def test_slot_closed_after_its_option_expired_does_not_notify(
 ):
     advance_to_expiry(clock, create_booking(owner_client, hall, client, status="option"))
     create_closure(owner_client, hall)
+
+    run_booking_jobs(owner_client)
+
+    assert list_notification_kinds(owner_client) == ["option_expired"]
+
+
+@pytest.mark.parametrize("hall_changes", [{"archived": True}, {"sessions": ["day"]}])
+def test_slot_that_its_hall_no_longer_offers_does_not_notify(
+    owner_client, clock, hall, client, entry, hall_changes
+):
+    advance_to_expiry(clock, create_booking(owner_client, hall, client, status="option"))
+    patch_record(owner_client, f"/halls/{hall['id']}", hall_changes)
 
     run_booking_jobs(owner_client)
 
