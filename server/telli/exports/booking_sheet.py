@@ -2,7 +2,7 @@
 
 from datetime import datetime, time, timedelta
 
-from telli.bookings.models import Booking, BookingStatus
+from telli.bookings.models import Booking, BookingStatus, CancellationCause
 from telli.clock import BUSINESS_TIME_ZONE
 from telli.exports.records import ExportRecords
 from telli.exports.workbooks import CellFormat, CellValue, Column, Sheet, convert_to_lira
@@ -80,7 +80,8 @@ def build_row(records: ExportRecords, booking: Booking) -> list[CellValue]:
 
 
 def get_local_expiry(booking: Booking) -> datetime | None:
-    if booking.status is not BookingStatus.OPTION or booking.option_expires_at is None:
+    # An import reads a cancelled row with a past expiry as an expired option.
+    if booking.option_expires_at is None or booking.cancellation_cause is CancellationCause.MANUAL:
         return None
     expiry = booking.option_expires_at.astimezone(BUSINESS_TIME_ZONE).replace(tzinfo=None)
     # A cell at midnight equals a date without a time, which an import extends to 23:59.

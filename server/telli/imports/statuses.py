@@ -28,6 +28,8 @@ def read_booking_state(reader: RowReader, event_date: date | None, now: datetime
         status = reader.apply_default(ImportColumn.STATUS, default_status)
 
     if status is BookingStatus.CANCELLED:
+        if expires_at is not None and expires_at <= now:
+            return BookingState(status, expires_at, CancellationCause.EXPIRED)
         return BookingState(status, cancellation_cause=CancellationCause.MANUAL)
     if event_date is None:
         return BookingState(status)

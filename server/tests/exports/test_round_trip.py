@@ -2,6 +2,8 @@ from collections import Counter
 
 import pytest
 
+from tests.support.calendar import run_booking_jobs
+from tests.support.payments import void_payment
 from tests.support.records import (
     cancel_booking,
     create_booking,
@@ -19,6 +21,7 @@ BOOKING_FIELDS = (
     "eventType",
     "guestCount",
     "status",
+    "cancellationCause",
     "optionExpiresAt",
     "notes",
 )
@@ -30,8 +33,7 @@ def create_partly_paid_booking(api_client, hall, client):
     money = {"totalAmount": 150_000_55, "nextDueDate": "2027-06-12"}
     patch_record(api_client, f"/bookings/{booking['id']}/money", money)
     create_payment(api_client, booking, amount=12_500_75)
-    payment = create_payment(api_client, booking, amount=999_00)
-    api_client.post(f"/payments/{payment['id']}/void", json={"reason": "Hata"}).raise_for_status()
+    void_payment(api_client, create_payment(api_client, booking, amount=999_00))
 
 
 def create_refunded_and_rebooked_slot(api_client, hall, client):
@@ -47,6 +49,13 @@ def create_option_with_expiry_time(api_client, hall, client):
     create_booking(
         api_client, hall, client, status="option", optionExpiresAt="2027-06-10T15:30:00Z"
     )
+
+
+def create_expired_option(api_client, hall, client):
+    create_booking(
+        api_client, hall, client, status="option", optionExpiresAt="2027-06-07T20:59:00Z"
+    )
+    run_booking_jobs(api_client)
 
 
 def create_booking_of_erased_client(api_client, hall, client):
@@ -68,6 +77,7 @@ SCENARIOS = [
     create_partly_paid_booking,
     create_refunded_and_rebooked_slot,
     create_option_with_expiry_time,
+    create_expired_option,
     create_booking_of_erased_client,
     create_booking_with_formula_text,
     create_past_booking_without_details,
