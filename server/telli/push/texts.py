@@ -19,20 +19,20 @@ PUSH_TEXTS = {
         titles={
             NotificationKind.OPTION_EXPIRING: "Opsiyonun süresi doluyor",
             NotificationKind.OPTION_EXPIRED: "Opsiyonun süresi doldu",
-            NotificationKind.OFFER_CHOSEN: "Müşteriniz paketini seçti",
-            NotificationKind.WAITLIST_SLOT_FREED: "Bekleme listesindeki seans boşaldı",
+            NotificationKind.OFFER_CHOSEN: "Müşteriniz menüsünü seçti",
+            NotificationKind.WAITLIST_SLOT_FREED: "Beklenen seans boşaldı",
         },
         sessions={HallSession.DAY: "gündüz", HallSession.EVENING: "akşam"},
-        option_expiry="Bitiş: {expiry}",
+        option_expiry="Opsiyon bitişi: {expiry}",
     ),
     Language.ENGLISH: PushTexts(
         titles={
             NotificationKind.OPTION_EXPIRING: "An option is about to expire",
             NotificationKind.OPTION_EXPIRED: "An option has expired",
             NotificationKind.OFFER_CHOSEN: "Your client chose a package",
-            NotificationKind.WAITLIST_SLOT_FREED: "A session on the waiting list is free",
+            NotificationKind.WAITLIST_SLOT_FREED: "A session on the waitlist is free",
         },
         sessions={HallSession.DAY: "daytime", HallSession.EVENING: "evening"},
-        option_expiry="Expires {expiry}",
+        option_expiry="Held until {expiry}",
     ),
 }

@@ -72,6 +72,15 @@ def send_message(push_gateway, owner_client):
     push_gateway.send(member_id=owner_client.member.id, title="Başlık", body="İleti", data=DATA)
 
 
+def test_token_moves_to_the_last_auth_session(database, owner_client, staff_client):
+    register_device(owner_client)
+
+    register_device(staff_client)
+
+    assert list_push_tokens(database, owner_client.member.id) == []
+    assert list_push_tokens(database, staff_client.member.id) == [("token-1", "ios")]
+
+
 def test_ios_payload_names_the_apns_topic(push_gateway, owner_client, relay):
     register_device(owner_client, platform="ios")
 

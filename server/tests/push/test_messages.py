@@ -40,8 +40,8 @@ def test_every_kind_has_a_title(language):
 @pytest.mark.parametrize(
     ("language", "expected_body"),
     [
-        ("tr", "İlknur Işık · 20 Haziran 2027, akşam · Kristal · Bitiş: 9 Haziran 12:00"),
-        ("en", "İlknur Işık · 20 June 2027, evening · Kristal · Expires 9 June 12:00"),
+        ("tr", "İlknur Işık · 20 Haziran 2027, akşam · Kristal · Opsiyon bitişi: 9 Haziran 12:00"),
+        ("en", "İlknur Işık · 20 June 2027, evening · Kristal · Held until 9 June 12:00"),
     ],
 )
 def test_warning_uses_the_language_at_send_time(context, option, language, expected_body):
