@@ -11,9 +11,10 @@ from telli.documents.schemas import HtmlDocument
 from telli.errors import DomainError, ErrorCode
 from telli.offer_page import pages, service
 from telli.offer_page.printing import render_cards
+from telli.offers.models import Offer
 from telli.offers.schemas import OfferRecord
-from telli.offers.service import get_visible_offer
 from telli.static_files import ASSET_DIRECTORY, MEDIA_TYPES_BY_FILE_NAME
+from telli.tenancy.owner_records import get_owner_record
 from telli.tenancy.transactions import begin_business_write
 
 ASSET_HEADERS = {"Cache-Control": "public, max-age=604800"}
@@ -67,7 +68,7 @@ def choose_package(
 @router.get("/offers/{id}/cards")
 def get_offer_cards(caller: AnyMember, id: UUID) -> HtmlDocument:
     with caller.begin_read() as scope:
-        offer = OfferRecord.model_validate(get_visible_offer(scope, id))
+        offer = OfferRecord.model_validate(get_owner_record(scope, Offer, id))
         business = scope.db_session.get_one(Business, scope.business_id)
     return HtmlDocument(html=render_cards(caller.context.settings, offer, business))
 

@@ -1,3 +1,5 @@
+"""Staff receive no offer, because its token opens a page with prices."""
+
 from typing import Annotated
 from uuid import UUID
 
@@ -7,18 +9,16 @@ from telli.auth.access import AnyMember, Owner
 from telli.offers import service
 from telli.offers.models import Offer
 from telli.offers.schemas import OfferCreate, OfferRecord
+from telli.tenancy.owner_records import get_owner_record, select_owner_records
 from telli.tenancy.pagination import Page, PageQuery, fetch_page
-from telli.tenancy.records import select_records
 
 router = APIRouter(prefix="/offers", tags=["offers"])
 
 
 @router.get("")
 def list_offers(caller: AnyMember, query: Annotated[PageQuery, Query()]) -> Page[OfferRecord]:
-    if not caller.member.is_owner:
-        return Page(items=[], next_cursor=None)
     with caller.begin_read() as scope:
-        return fetch_page(scope, select_records(scope, Offer), query, OfferRecord)
+        return fetch_page(scope, select_owner_records(scope, Offer), query, OfferRecord)
 
 
 @router.post("", status_code=201)
@@ -31,7 +31,7 @@ def create_offer(caller: Owner, body: OfferCreate) -> OfferRecord:
 @router.get("/{id}")
 def get_offer(caller: AnyMember, id: UUID) -> OfferRecord:
     with caller.begin_read() as scope:
-        return OfferRecord.model_validate(service.get_visible_offer(scope, id))
+        return OfferRecord.model_validate(get_owner_record(scope, Offer, id))
 
 
 @router.delete("/{id}", status_code=204)

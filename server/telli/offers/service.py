@@ -9,7 +9,7 @@ from telli.offers.models import Offer
 from telli.offers.schemas import OfferCreate, OfferPackage
 from telli.packages.models import Package, PackagePrice
 from telli.tenancy.records import get_record, insert_record, require_unused_id, select_records
-from telli.tenancy.scopes import BusinessScope, WriteScope
+from telli.tenancy.scopes import WriteScope
 
 OFFER_LIFETIME = timedelta(days=30)
 TOKEN_BYTE_COUNT = 16
@@ -31,13 +31,6 @@ def create_offer(scope: WriteScope, body: OfferCreate) -> Offer:
         expires_at=scope.now + OFFER_LIFETIME,
     )
     return insert_record(scope, offer)
-
-
-def get_visible_offer(scope: BusinessScope, offer_id: UUID) -> Offer:
-    """Hide every offer from staff, because its token opens a page with prices."""
-    if scope.actor is None or not scope.actor.is_owner:
-        raise NotFoundError(Offer.__name__, offer_id)
-    return get_record(scope, Offer, offer_id)
 
 
 def revoke_offer(scope: WriteScope, offer_id: UUID) -> None:

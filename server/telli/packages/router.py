@@ -4,7 +4,6 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from telli.auth.access import AnyMember, Owner, PackageManager
-from telli.errors import NotFoundError
 from telli.packages import service
 from telli.packages.models import Package, PackagePrice
 from telli.packages.schemas import (
@@ -14,6 +13,7 @@ from telli.packages.schemas import (
     PackageRecord,
     PackageUpdate,
 )
+from telli.tenancy.owner_records import get_owner_record
 from telli.tenancy.pagination import Page, PageQuery, fetch_page
 from telli.tenancy.records import get_record, select_records
 
@@ -48,10 +48,8 @@ def update_package(caller: PackageManager, id: UUID, body: PackageUpdate) -> Pac
 
 @router.get("/{id}/price")
 def get_package_price(caller: AnyMember, id: UUID) -> PackagePriceRecord:
-    if not caller.member.is_owner:
-        raise NotFoundError(PackagePrice.__name__, id)
     with caller.begin_read() as scope:
-        return PackagePriceRecord.model_validate(get_record(scope, PackagePrice, id))
+        return PackagePriceRecord.model_validate(get_owner_record(scope, PackagePrice, id))
 
 
 @router.put("/{id}/price")

@@ -6,7 +6,6 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from telli.auth.access import AnyMember, Owner
-from telli.errors import NotFoundError
 from telli.payments import service
 from telli.payments.models import BookingMoney, Payment
 from telli.payments.schemas import (
@@ -17,8 +16,8 @@ from telli.payments.schemas import (
     PaymentRecord,
     PaymentVoid,
 )
+from telli.tenancy.owner_records import get_owner_record, select_owner_records
 from telli.tenancy.pagination import Page, fetch_page
-from telli.tenancy.records import get_record, select_records
 
 router = APIRouter(tags=["payments"])
 
@@ -26,10 +25,8 @@ router = APIRouter(tags=["payments"])
 @router.get("/bookings/{id}/money")
 def get_booking_money(caller: AnyMember, id: UUID) -> BookingMoneySummary:
     """Returns 404 until the first PATCH creates the record."""
-    if not caller.member.is_owner:
-        raise NotFoundError(BookingMoney.__name__, id)
     with caller.begin_read() as scope:
-        return service.summarize_money(scope, get_record(scope, BookingMoney, id))
+        return service.summarize_money(scope, get_owner_record(scope, BookingMoney, id))
 
 
 @router.patch("/bookings/{id}/money")
@@ -42,10 +39,8 @@ def update_booking_money(caller: Owner, id: UUID, body: BookingMoneyUpdate) -> B
 def list_payments(
     caller: AnyMember, query: Annotated[PaymentQuery, Query()]
 ) -> Page[PaymentRecord]:
-    if not caller.member.is_owner:
-        return Page(items=[], next_cursor=None)
     with caller.begin_read() as scope:
-        statement = select_records(scope, Payment)
+        statement = select_owner_records(scope, Payment)
         if query.booking_id is not None:
             statement = statement.where(Payment.booking_id == query.booking_id)
         return fetch_page(scope, statement, query, PaymentRecord)
@@ -60,10 +55,8 @@ def create_payment(caller: Owner, body: PaymentCreate) -> PaymentRecord:
 
 @router.get("/payments/{id}")
 def get_payment(caller: AnyMember, id: UUID) -> PaymentRecord:
-    if not caller.member.is_owner:
-        raise NotFoundError(Payment.__name__, id)
     with caller.begin_read() as scope:
-        return PaymentRecord.model_validate(get_record(scope, Payment, id))
+        return PaymentRecord.model_validate(get_owner_record(scope, Payment, id))
 
 
 @router.post("/payments/{id}/void")

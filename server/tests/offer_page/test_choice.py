@@ -2,6 +2,8 @@ from datetime import timedelta
 
 import pytest
 
+from telli.offer_page import router
+from telli.tenancy.transactions import begin_business_write
 from tests.support.offers import choose_package, get_offer, get_offer_page
 from tests.support.records import create_package
 
@@ -90,6 +92,20 @@ def test_choice_on_a_revoked_offer_returns_410(anonymous_client, owner_client, o
     owner_client.delete(f"/offers/{offer['id']}")
 
     assert choose_package(anonymous_client, offer, packages[0]).status_code == 410
+
+
+def test_choice_is_ignored_if_the_offer_expires_before_the_lock(
+    anonymous_client, owner_client, offer, packages, clock, monkeypatch
+):
+    def expire_offer_and_lock(context, business_id):
+        clock.advance_time(timedelta(days=30))
+        return begin_business_write(context, business_id)
+
+    monkeypatch.setattr(router, "begin_business_write", expire_offer_and_lock)
+
+    choose_package(anonymous_client, offer, packages[0])
+
+    assert get_offer(owner_client, offer) == offer
 
 
 def test_choice_with_an_unknown_token_returns_404(anonymous_client, packages):
