@@ -77,8 +77,12 @@ class Booking(SyncedModel):
     def slot(self) -> Slot:
         return Slot(self.hall_id, self.date, self.session)
 
+    @property
+    def is_cancelled(self) -> bool:
+        return self.status is BookingStatus.CANCELLED
+
     def is_blocking_slot(self, now: dt.datetime) -> bool:
         """An option past its expiry does not block its slot, even before the job cancels it."""
         if self.status is BookingStatus.OPTION:
             return self.option_expires_at is not None and self.option_expires_at > now
-        return self.status is not BookingStatus.CANCELLED
+        return not self.is_cancelled

@@ -2,13 +2,12 @@ from uuid import UUID
 
 from telli.bookings.changes import BookingValues, apply_changes, filter_changed_values
 from telli.bookings.dates import check_event_date, get_earliest_event_date, resolve_option_expiry
-from telli.bookings.models import Booking, BookingStatus, Slot
+from telli.bookings.models import Booking, BookingStatus
 from telli.bookings.schemas import BookingCreate, BookingUpdate
 from telli.bookings.slots import claim_slot
 from telli.bookings.transitions import build_status_values, resolve_transition
 from telli.bookings.validation import (
     SLOT_FIELDS,
-    TRANSITION_FIELDS,
     check_capacity,
     check_dependent_fields,
     check_hall_session,
@@ -44,7 +43,7 @@ def create_booking(scope: WriteScope, body: BookingCreate) -> Booking:
         )
 
     booking = Booking(id=body.id, **values)
-    claim_slot(scope, booking.slot, booking_id=booking.id, client_id=booking.client_id)
+    claim_slot(scope, booking)
     insert_record(scope, booking)
     record_history(
         scope, booking_id=booking.id, action=HistoryAction.CREATED, old_values={}, new_values=values
@@ -62,18 +61,20 @@ def update_booking(scope: WriteScope, booking_id: UUID, body: BookingUpdate) -> 
     if not changes:
         return booking
 
-    slot = booking.slot._replace(**{name: changes[name] for name in changes.keys() & SLOT_FIELDS})
-    hall = get_record(scope, Hall, slot.hall_id)
+    draft = build_draft(booking, changes)
     check_references(scope, changes)
-    if slot != booking.slot:
-        check_move(scope, booking, hall, slot)
-    if "hall_id" in changes or "guest_count" in changes:
-        check_capacity(hall, changes.get("guest_count", booking.guest_count))
-    update_occupancy(scope, booking, hall, slot, changes)
-    if booking.status is BookingStatus.CANCELLED and "status" in changes:
+    check_hall_and_date(scope, booking, draft)
+    update_occupancy(scope, booking, draft)
+    if booking.is_cancelled and not draft.is_cancelled:
         reset_refund_decision(scope, booking.id)
     apply_changes(scope, booking, get_history_action(transition, changes), changes)
     return booking
+
+
+def build_draft(booking: Booking, changes: BookingValues) -> Booking:
+    """Return an unsaved copy of `booking` with `changes` applied."""
+    values = {column.name: getattr(booking, column.name) for column in Booking.__table__.columns}
+    return Booking(**values | changes)
 
 
 def check_references(scope: WriteScope, values: BookingValues) -> None:
@@ -83,31 +84,28 @@ def check_references(scope: WriteScope, values: BookingValues) -> None:
         get_record(scope, Package, values["package_id"])
 
 
-def check_move(scope: WriteScope, booking: Booking, hall: Hall, slot: Slot) -> None:
-    if booking.status is BookingStatus.COMPLETED:
+def check_hall_and_date(scope: WriteScope, booking: Booking, draft: Booking) -> None:
+    """Check only what differs in `draft`: the hall may have changed since `booking` was saved."""
+    hall = get_record(scope, Hall, draft.hall_id)
+    is_moved = draft.slot != booking.slot
+    is_renewed = draft.is_blocking_slot(scope.now) and not booking.is_blocking_slot(scope.now)
+
+    if is_moved and booking.status is BookingStatus.COMPLETED:
         message = f"Booking id={booking.id} cannot be moved with status={booking.status}"
         raise DomainError(ErrorCode.INVALID_TRANSITION, message)
-    check_hall_session(hall, slot.session)
-    check_event_date(slot.date, earliest_date=scope.today, today=scope.today)
+    if is_moved or is_renewed:
+        check_hall_session(hall, draft.session)
+    if is_moved:
+        check_event_date(draft.date, earliest_date=scope.today, today=scope.today)
+    if draft.hall_id != booking.hall_id or draft.guest_count != booking.guest_count:
+        check_capacity(hall, draft.guest_count)
 
 
-def update_occupancy(
-    scope: WriteScope, booking: Booking, hall: Hall, slot: Slot, changes: BookingValues
-) -> None:
-    """Claim `slot` and release `booking.slot`, as far as the unapplied `changes` require."""
-    was_active = booking.status is not BookingStatus.CANCELLED
-    is_active = changes.get("status", booking.status) is not BookingStatus.CANCELLED
-    is_moved = slot != booking.slot
-    is_renewed = not booking.is_blocking_slot(scope.now) and bool(
-        changes.keys() & TRANSITION_FIELDS
-    )
-
-    if is_active and is_renewed:
-        check_hall_session(hall, slot.session)
-    if is_active and (is_moved or is_renewed or "client_id" in changes):
-        client_id = changes.get("client_id", booking.client_id)
-        claim_slot(scope, slot, booking_id=booking.id, client_id=client_id)
-    if was_active and (is_moved or not is_active):
+def update_occupancy(scope: WriteScope, booking: Booking, draft: Booking) -> None:
+    if not draft.is_cancelled:
+        claim_slot(scope, draft)
+    is_leaving_slot = draft.is_cancelled or draft.slot != booking.slot
+    if is_leaving_slot and not booking.is_cancelled:
         notify_freed_slots(scope, [booking.slot])
 
 

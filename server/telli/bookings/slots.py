@@ -1,7 +1,6 @@
 """Claiming a slot. The business's lock keeps the slot free from the check until the commit."""
 
 from dataclasses import dataclass
-from uuid import UUID
 
 from sqlalchemy import and_, bindparam, or_, select
 
@@ -69,22 +68,23 @@ def fetch_slot_state(scope: WriteScope, slot: Slot) -> SlotState:
     )
 
 
-def claim_slot(scope: WriteScope, slot: Slot, *, booking_id: UUID, client_id: UUID) -> None:
-    """Make `slot`, whose hall exists, available to a booking, or raise.
+def claim_slot(scope: WriteScope, booking: Booking) -> None:
+    """Make the slot of `booking`, whose hall exists, available to it, or raise.
 
-    Call it before modifying the booking: its query flushes pending changes into the unique index.
+    `booking` must not be in the database session: the query would flush it into the unique index.
     """
+    slot = booking.slot
     state = fetch_slot_state(scope, slot)
     description = f"hallId={slot.hall_id} date={slot.date} session={slot.session}"
     if state.is_closed:
         raise DomainError(ErrorCode.SLOT_CLOSED, f"{description} is closed")
     occupant = state.occupant
-    if occupant is not None and occupant.id != booking_id:
+    if occupant is not None and occupant.id != booking.id:
         if occupant.is_blocking_slot(scope.now):
             message = f"{description} is occupied"
             raise DomainError(ErrorCode.SLOT_CONFLICT, message, booking_ids=[occupant.id])
         cancel_expired_options(scope, [occupant])
         scope.db_session.flush()
     for entry in state.waitlist_entries:
-        if entry.client_id == client_id:
+        if entry.client_id == booking.client_id:
             delete_waitlist_entry(scope, entry.id)
