@@ -8,14 +8,24 @@ from hypothesis import settings as hypothesis_settings
 from dev.databases import create_temporary_database
 from dev.fakes import FakeClock, FakeMailer, FakePushGateway
 from telli.app import create_app
+from telli.auth import hashing
 from telli.context import AppContext
 from telli.database import create_database, create_postgres_engine
+from telli.live.hub import RevisionHub
 from telli.live.postgres_notifier import PostgresChangeNotifier
 from telli.migrations import migrate_database
 from telli.orm import Model
 from telli.settings import Settings
 from tests.support.accounts import sign_in_as_owner, sign_in_as_staff
-from tests.support.records import create_booking, create_client, create_hall
+from tests.support.offers import create_priced_package
+from tests.support.records import (
+    create_booking,
+    create_client,
+    create_hall,
+    create_payment,
+    set_total_amount,
+)
+from tests.support.sample_records import SampleRecords
 
 hypothesis_settings.register_profile(
     "seeded",
@@ -26,6 +36,13 @@ hypothesis_settings.register_profile(
     suppress_health_check=[HealthCheck.function_scoped_fixture, HealthCheck.too_slow],
 )
 hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(autouse=True)
+def use_minimum_bcrypt_cost(monkeypatch):
+    """A hash takes 0.3 s at the production cost."""
+    fast_context = hashing.password_context.copy(bcrypt_sha256__rounds=4)
+    monkeypatch.setattr(hashing, "password_context", fast_context)
 
 
 @pytest.fixture(scope="session")
@@ -86,9 +103,17 @@ def context(settings, database, clock, mailer, push_gateway):
     return AppContext(settings, database, clock, mailer, push_gateway, change_notifier)
 
 
+@pytest.fixture(scope="session")
+def shared_app():
+    """Building the routes takes longer than a test. `app` supplies each test's state."""
+    return create_app(context=None)
+
+
 @pytest.fixture
-def app(context):
-    return create_app(context)
+def app(shared_app, context):
+    shared_app.state.context = context
+    shared_app.state.revision_hub = RevisionHub()
+    return shared_app
 
 
 @pytest.fixture
@@ -126,3 +151,26 @@ def client(owner_client):
 @pytest.fixture
 def booking(owner_client, hall, client):
     return create_booking(owner_client, hall, client)
+
+
+@pytest.fixture
+def priced_booking(owner_client, booking):
+    """A booking with a total of 100,000 lira."""
+    set_total_amount(owner_client, booking, 100_000_00)
+    return booking
+
+
+@pytest.fixture
+def deposit(owner_client, priced_booking):
+    """30,000 lira paid on `priced_booking`."""
+    return create_payment(owner_client, priced_booking, amount=30_000_00, kind="deposit")
+
+
+@pytest.fixture
+def package(owner_client):
+    return create_priced_package(owner_client, 950_00)
+
+
+@pytest.fixture
+def records(owner_client):
+    return SampleRecords(owner_client)

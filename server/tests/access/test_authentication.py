@@ -9,6 +9,7 @@ from tests.access.route_tables import (
     USER_ROUTES,
 )
 from tests.support.accounts import create_user
+from tests.support.records import get_error
 from tests.support.sample_requests import prepare_request
 
 
@@ -33,7 +34,7 @@ def test_owner_is_allowed(owner_client, records, route):
 def test_anonymous_caller_gets_401(anonymous_client, records, route):
     response = anonymous_client.request(**prepare_request(route, records))
 
-    assert (response.status_code, response.json()["code"]) == (401, "unauthenticated")
+    assert get_error(response) == (401, "unauthenticated")
 
 
 @pytest.mark.parametrize("route", AUTHENTICATED_ROUTES)
@@ -42,14 +43,14 @@ def test_removed_member_gets_401(owner_client, staff_client, records, route):
 
     response = staff_client.request(**prepare_request(route, records))
 
-    assert (response.status_code, response.json()["code"]) == (401, "unauthenticated")
+    assert get_error(response) == (401, "unauthenticated")
 
 
 @pytest.mark.parametrize("route", BUSINESS_ROUTES)
 def test_user_without_a_business_gets_403(non_member_client, records, route):
     response = non_member_client.request(**prepare_request(route, records))
 
-    assert (response.status_code, response.json()["code"]) == (403, "business_required")
+    assert get_error(response) == (403, "business_required")
 
 
 @pytest.mark.parametrize("route", ONBOARDING_ROUTES)

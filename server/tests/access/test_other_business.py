@@ -1,6 +1,7 @@
 import pytest
 
 from tests.access.route_tables import AUTHENTICATED_ROUTES, ID_FIELDS_BY_ROUTE
+from tests.support.records import get_error
 from tests.support.sample_records import SampleRecords
 from tests.support.sample_requests import (
     RECORD_NAMES_BY_COLLECTION,
@@ -32,7 +33,7 @@ def test_id_of_another_business_in_the_path_gets_404(owner_client, records, othe
 
     response = owner_client.request(**request)
 
-    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")
 
 
 @pytest.mark.parametrize(("route", "field_name"), REFERENCE_FIELDS)
@@ -44,7 +45,7 @@ def test_reference_to_another_business_gets_404(
 
     response = owner_client.request(**request)
 
-    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")
 
 
 @pytest.mark.parametrize("route", CREATE_ROUTES)
@@ -56,7 +57,7 @@ def test_create_with_an_id_of_another_business_gets_404(
 
     response = owner_client.request(**request)
 
-    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")
 
 
 @pytest.mark.parametrize("route", LIST_ROUTES)

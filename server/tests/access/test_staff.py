@@ -10,6 +10,7 @@ from tests.access.route_tables import (
     USER_ROUTES,
 )
 from tests.support.accounts import sign_in_as_staff
+from tests.support.records import get_error
 from tests.support.sample_records import SampleRecords
 from tests.support.sample_requests import get_collection_record, prepare_request
 
@@ -42,7 +43,7 @@ def test_staff_with_every_other_flag_gets_403(owner_client, records, route):
 
     response = staff_client.request(**prepare_request(route, records))
 
-    assert (response.status_code, response.json()["code"]) == (403, "forbidden")
+    assert get_error(response) == (403, "forbidden")
 
 
 @pytest.mark.parametrize(
@@ -64,14 +65,14 @@ def test_cancelling_depends_only_on_its_own_flag(
 def test_staff_gets_403_from_owner_routes(staff_client, records, route):
     response = staff_client.request(**prepare_request(route, records))
 
-    assert (response.status_code, response.json()["code"]) == (403, "forbidden")
+    assert get_error(response) == (403, "forbidden")
 
 
 @pytest.mark.parametrize("route", OWNER_RECORD_ROUTES)
 def test_staff_gets_404_for_owner_records(staff_client, records, route):
     response = staff_client.request(**prepare_request(route, records))
 
-    assert (response.status_code, response.json()["code"]) == (404, "not_found")
+    assert get_error(response) == (404, "not_found")
 
 
 @pytest.mark.parametrize("route", OWNER_LIST_ROUTES)

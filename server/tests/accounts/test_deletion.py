@@ -13,6 +13,7 @@ from tests.support.records import (
     create_hall,
     create_package,
     create_payment,
+    get_error,
     set_total_amount,
 )
 from tests.support.sign_in import (
@@ -63,7 +64,7 @@ def test_delete_account_returns_422_for_a_wrong_password(app):
 def test_delete_account_returns_403_without_a_password_or_code(owner_client):
     response = owner_client.delete("/me")
 
-    assert (response.status_code, response.json()["code"]) == (403, "reauthentication_required")
+    assert get_error(response) == (403, "reauthentication_required")
 
 
 def test_delete_account_works_after_the_trial(staff_client, clock):

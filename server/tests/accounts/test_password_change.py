@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from tests.support.records import get_error
 from tests.support.sign_in import (
     PASSWORD,
     build_api_client,
@@ -46,7 +47,7 @@ def test_set_password_ends_only_the_other_auth_sessions_of_the_user(app, api_cli
 def test_set_password_returns_403_without_a_password_or_code(api_client):
     response = put_password(api_client)
 
-    assert (response.status_code, response.json()["code"]) == (403, "reauthentication_required")
+    assert get_error(response) == (403, "reauthentication_required")
 
 
 def test_set_password_returns_422_for_a_wrong_current_password(api_client):

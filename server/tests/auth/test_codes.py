@@ -10,7 +10,7 @@ from sqlalchemy import select
 
 from telli.auth.models import Challenge
 from tests.support.concurrency import run_concurrently
-from tests.support.records import generate_id
+from tests.support.records import generate_id, get_error
 from tests.support.sign_in import EMAIL, build_wrong_verification, post_code, request_code, sign_up
 
 
@@ -22,13 +22,13 @@ def verification(anonymous_client):
 def test_wrong_code_returns_401(anonymous_client, verification):
     response = post_code(anonymous_client, build_wrong_verification(verification))
 
-    assert (response.status_code, response.json()["code"]) == (401, "invalid_code")
+    assert get_error(response) == (401, "invalid_code")
 
 
 def test_unknown_challenge_returns_401(anonymous_client, verification):
     response = post_code(anonymous_client, verification | {"challengeId": generate_id()})
 
-    assert (response.status_code, response.json()["code"]) == (401, "invalid_code")
+    assert get_error(response) == (401, "invalid_code")
 
 
 def test_code_is_accepted_with_spaces(anonymous_client, verification):

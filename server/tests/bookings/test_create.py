@@ -2,13 +2,13 @@ from datetime import UTC, datetime
 
 import pytest
 
-from tests.support.calendar import get_error
 from tests.support.records import (
     build_booking,
     create_booking,
     create_client,
     create_hall,
     create_package,
+    get_error,
     patch_record,
 )
 

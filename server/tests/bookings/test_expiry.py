@@ -8,9 +8,9 @@ from tests.support.calendar import (
     create_closure,
     get_booking,
     list_history,
-    list_notification_kinds,
     run_booking_jobs,
 )
+from tests.support.jobs import list_notification_kinds
 from tests.support.records import create_booking, pull_records
 
 

@@ -1,13 +1,7 @@
 import pytest
 
-from tests.support.calendar import (
-    advance_to_expiry,
-    create_closure,
-    get_booking,
-    get_error,
-    move_booking,
-)
-from tests.support.records import build_booking, create_booking, create_hall
+from tests.support.calendar import advance_to_expiry, create_closure, get_booking, move_booking
+from tests.support.records import build_booking, create_booking, create_hall, get_error
 
 
 def test_move_changes_only_the_slot(owner_client, booking):

@@ -1,5 +1,5 @@
-from tests.support.calendar import change_status, create_closure, get_booking, get_error
-from tests.support.records import create_booking, patch_record
+from tests.support.calendar import change_status, create_closure, get_booking
+from tests.support.records import create_booking, get_error, patch_record
 
 
 def test_reinstating_clears_the_cancellation(owner_client, booking):

@@ -3,9 +3,9 @@ from functools import partial
 
 import pytest
 
-from tests.support.calendar import get_error, move_booking
+from tests.support.calendar import move_booking
 from tests.support.concurrency import run_concurrently
-from tests.support.records import build_booking, create_booking, pull_records
+from tests.support.records import build_booking, create_booking, get_error, pull_records
 
 
 @pytest.mark.parametrize("status", ["option", "booked"])

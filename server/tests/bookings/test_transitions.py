@@ -1,13 +1,7 @@
 import pytest
 
-from tests.support.calendar import (
-    advance_to_expiry,
-    change_status,
-    extend_option,
-    get_booking,
-    get_error,
-)
-from tests.support.records import cancel_booking, create_booking
+from tests.support.calendar import advance_to_expiry, change_status, extend_option, get_booking
+from tests.support.records import cancel_booking, create_booking, get_error
 
 LATER_EXPIRY = "2027-06-15T20:59:00Z"
 

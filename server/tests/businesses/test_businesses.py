@@ -8,7 +8,7 @@ from sqlalchemy import func, select
 from telli.auth.tokens import decode_token
 from telli.businesses.models import Business
 from tests.support.concurrency import run_concurrently
-from tests.support.records import patch_record
+from tests.support.records import get_error, patch_record
 from tests.support.sign_in import build_api_client, get_account, sign_up
 
 
@@ -41,7 +41,7 @@ def test_previous_token_stays_valid_after_creating_a_business(app):
 def test_create_business_returns_409_for_a_member(staff_client):
     response = post_business(staff_client)
 
-    assert (response.status_code, response.json()["code"]) == (409, "already_member")
+    assert get_error(response) == (409, "already_member")
 
 
 def test_simultaneous_requests_of_one_user_create_one_business(app, database):

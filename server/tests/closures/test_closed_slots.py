@@ -3,9 +3,15 @@ from functools import partial
 
 import pytest
 
-from tests.support.calendar import build_closure, create_closure, get_error
+from tests.support.calendar import build_closure, create_closure
 from tests.support.concurrency import run_concurrently
-from tests.support.records import build_booking, cancel_booking, create_hall, pull_records
+from tests.support.records import (
+    build_booking,
+    cancel_booking,
+    create_hall,
+    get_error,
+    pull_records,
+)
 
 # Relative to the default booking, on the evening of 20 June.
 OVERLAPPING_FIELDS = [

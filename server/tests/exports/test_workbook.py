@@ -2,10 +2,11 @@ from datetime import date, timedelta
 
 import pytest
 
+from tests.support.offers import create_priced_package
+from tests.support.payments import void_payment
 from tests.support.records import (
     cancel_booking,
     create_client,
-    create_package,
     create_payment,
     set_total_amount,
 )
@@ -57,7 +58,7 @@ def test_payment_amounts_add_up_to_the_paid_amount(owner_client, booking):
     create_payment(owner_client, booking, amount=30_000_00)
     create_payment(owner_client, booking, amount=4_000_00, kind="refund")
     payment = create_payment(owner_client, booking, amount=999_00)
-    owner_client.post(f"/payments/{payment['id']}/void", json={"reason": "Hata"})
+    void_payment(owner_client, payment)
 
     cells = download_column(owner_client, "Payments", "Amount")
 
@@ -65,8 +66,7 @@ def test_payment_amounts_add_up_to_the_paid_amount(owner_client, booking):
 
 
 def test_package_has_its_price_per_guest(owner_client):
-    package = create_package(owner_client)
-    owner_client.put(f"/packages/{package['id']}/price", json={"pricePerGuest": 850_00})
+    create_priced_package(owner_client, 850_00)
 
     [cell] = download_column(owner_client, "Packages", "Price per guest")
 

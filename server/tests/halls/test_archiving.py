@@ -3,8 +3,7 @@ from datetime import timedelta
 import pytest
 
 from telli.limits import MAX_HALL_COUNT
-from tests.support.calendar import get_error
-from tests.support.records import build_hall, cancel_booking, create_hall, patch_record
+from tests.support.records import build_hall, cancel_booking, create_hall, get_error, patch_record
 from tests.support.spreadsheets import build_csv, build_row, import_file
 
 

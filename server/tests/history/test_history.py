@@ -9,6 +9,7 @@ from tests.support.calendar import (
     patch_booking,
     run_booking_jobs,
 )
+from tests.support.payments import void_payment
 from tests.support.records import (
     cancel_booking,
     create_booking,
@@ -130,8 +131,7 @@ def test_owner_receives_money_entries(owner_client, booking):
 
 def test_staff_receive_no_money_entries(owner_client, staff_client, booking):
     set_total_amount(owner_client, booking, 100_000_00)
-    void_path = f"/payments/{create_payment(owner_client, booking)['id']}/void"
-    owner_client.post(void_path, json={"reason": "Yanlış tutar"}).raise_for_status()
+    void_payment(owner_client, create_payment(owner_client, booking))
 
     assert list_actions(staff_client, booking) == ["created"]
 

@@ -2,6 +2,7 @@ import pytest
 
 from telli.imports import tables, xlsx_files
 from telli.limits import MAX_UPLOAD_BYTES
+from tests.support.records import get_error
 from tests.support.spreadsheets import (
     build_csv,
     build_row,
@@ -27,7 +28,7 @@ XLSX_CONTENT = build_xlsx(build_row())
 def test_file_that_is_no_spreadsheet_is_refused(owner_client, content):
     response = post_file(owner_client, content)
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_spreadsheet")
+    assert get_error(response) == (422, "invalid_spreadsheet")
 
 
 def test_legacy_workbook_is_refused_by_name(owner_client):

@@ -6,6 +6,7 @@ from functools import partial
 import pytest
 
 from tests.support.concurrency import run_concurrently
+from tests.support.records import get_error
 from tests.support.sign_in import (
     PERMISSION_FLAGS,
     build_api_client,
@@ -81,7 +82,7 @@ def test_accept_invite_returns_422_for_a_revoked_code(owner_client, user_client,
 
     response = post_invite_code(user_client, invite["code"])
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_invite")
+    assert get_error(response) == (422, "invalid_invite")
 
 
 @pytest.mark.parametrize(("remaining_seconds", "expected_status"), [(1, 200), (0, 422)])
@@ -103,7 +104,7 @@ def test_accept_invite_returns_429_after_10_wrong_codes(user_client, invite):
 def test_accept_invite_by_a_member_leaves_it_open(owner_client, other_owner_client, invite):
     response = post_invite_code(other_owner_client, invite["code"])
 
-    assert (response.status_code, response.json()["code"]) == (409, "already_member")
+    assert get_error(response) == (409, "already_member")
     assert list_invites(owner_client) == [invite]
 
 

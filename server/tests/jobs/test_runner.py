@@ -7,6 +7,7 @@ from fastapi.testclient import TestClient
 from dev.fakes import InProcessChangeNotifier
 from telli.jobs.business_jobs import BUSINESS_JOBS
 from telli.jobs.runner import run_all_jobs, run_business_job
+from tests.support.calendar import get_booking
 from tests.support.concurrency import run_concurrently
 from tests.support.jobs import create_expiring_option, list_notification_kinds, load_business
 from tests.support.server_process import wait_until
@@ -29,10 +30,6 @@ def option(owner_client, hall, client):
     return create_expiring_option(owner_client, hall, client, hours=24, session="day")
 
 
-def get_status(api_client, booking):
-    return api_client.get(f"/bookings/{booking['id']}").json()["status"]
-
-
 @pytest.mark.parametrize(("hours", "expected_status"), [(23.99, "option"), (24, "cancelled")])
 def test_option_is_cancelled_at_its_expiry(
     context, clock, owner_client, option, hours, expected_status
@@ -41,7 +38,7 @@ def test_option_is_cancelled_at_its_expiry(
 
     run_all_jobs(context)
 
-    assert get_status(owner_client, option) == expected_status
+    assert get_booking(owner_client, option)["status"] == expected_status
 
 
 @pytest.mark.parametrize(("hours", "expected_status"), [(11.99, "booked"), (12, "completed")])
@@ -52,7 +49,7 @@ def test_booking_is_completed_at_midnight_in_istanbul(
 
     run_all_jobs(context)
 
-    assert get_status(owner_client, booking) == expected_status
+    assert get_booking(owner_client, booking)["status"] == expected_status
 
 
 @pytest.mark.parametrize(("days", "expected_status"), [(14.99, "trial"), (15, "expired")])

@@ -4,7 +4,7 @@ import pytest
 
 from telli.limits import MAX_UPLOAD_BYTES, MEGABYTE
 from tests.support.offers import LOGO_CONTENT, upload_logo
-from tests.support.records import generate_id
+from tests.support.records import generate_id, get_error
 
 
 @pytest.fixture
@@ -53,7 +53,7 @@ def test_refused_write_keeps_only_the_previous_file(owner_client, settings, cloc
 def test_invalid_image_keeps_the_previous_logo(owner_client, logo_id):
     response = upload_logo(owner_client, b"plain text")
 
-    assert (response.status_code, response.json()["code"]) == (422, "invalid_image")
+    assert get_error(response) == (422, "invalid_image")
     assert get_current_logo_id(owner_client) == logo_id
 
 

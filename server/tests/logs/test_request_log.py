@@ -3,8 +3,10 @@ import re
 
 import pytest
 
+from telli.app import create_app
 from telli.logs.configuration import RedactingFormatter
 from tests.support.accounts import create_user
+from tests.support.records import get_error
 
 EMAIL = "ilknur@example.com"
 
@@ -13,6 +15,12 @@ EMAIL = "ilknur@example.com"
 def capture_formatted_log(caplog, monkeypatch):
     caplog.set_level(logging.INFO, "telli")
     monkeypatch.setattr(caplog.handler, "formatter", RedactingFormatter())
+
+
+@pytest.fixture
+def app(context):
+    """Not the shared app, because these tests add routes."""
+    return create_app(context)
 
 
 @pytest.fixture
@@ -66,7 +74,7 @@ def test_line_from_an_endpoint_thread_has_the_request_id(app, anonymous_client, 
 def test_unhandled_error_returns_500_internal_error(anonymous_client, failing_path):
     response = anonymous_client.get(failing_path)
 
-    assert (response.status_code, response.json()["code"]) == (500, "internal_error")
+    assert get_error(response) == (500, "internal_error")
 
 
 def test_database_error_is_logged_without_its_values(anonymous_client, failing_path, caplog):

@@ -5,7 +5,6 @@ import pytest
 from tests.support.offers import (
     build_offer,
     create_offer,
-    create_priced_package,
     get_offer,
     set_package_price,
 )
@@ -15,11 +14,6 @@ from tests.support.records import (
     generate_id,
     patch_record,
 )
-
-
-@pytest.fixture
-def package(owner_client):
-    return create_priced_package(owner_client, 950_00)
 
 
 def test_offer_token_has_32_hexadecimal_characters(owner_client, client, package):

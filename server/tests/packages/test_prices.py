@@ -1,12 +1,7 @@
 import pytest
 
-from tests.support.offers import create_priced_package, set_package_price
+from tests.support.offers import set_package_price
 from tests.support.records import create_package, pull_records
-
-
-@pytest.fixture
-def package(owner_client):
-    return create_priced_package(owner_client, 950_00)
 
 
 @pytest.mark.parametrize("price_per_guest", [1_100_50, 0, None])

@@ -9,20 +9,19 @@ from telli.language import Language
 from telli.notifications.models import NotificationKind
 from telli.push.delivery import deliver_pending_pushes
 from telli.push.texts import PUSH_TEXTS
+from tests.support.calendar import create_waitlist_entry
 from tests.support.jobs import list_notifications
+from tests.support.offers import choose_package, create_offer
 from tests.support.records import (
     cancel_booking,
     create_booking,
-    create_package,
     patch_record,
-    post_record,
 )
 
 
 @pytest.fixture
-def freed_waitlist_entry(owner_client, booking):
-    body = {key: booking[key] for key in ("hallId", "clientId", "date", "session")}
-    entry = post_record(owner_client, "/waitlist-entries", body)
+def freed_waitlist_entry(owner_client, hall, client, booking):
+    entry = create_waitlist_entry(owner_client, hall, client)
     cancel_booking(owner_client, booking)
     return entry
 
@@ -74,13 +73,10 @@ def test_expired_option_push_replaces_the_unsent_warning(context, clock, push_ga
 
 
 def test_offer_choice_push_names_the_package_without_its_price(
-    context, owner_client, anonymous_client, client
+    context, owner_client, anonymous_client, client, package
 ):
-    package_id = create_package(owner_client)["id"]
-    owner_client.put(f"/packages/{package_id}/price", json={"pricePerGuest": 950_00})
-    body = {"clientId": client["id"], "packageIds": [package_id], "showPrices": True}
-    offer = post_record(owner_client, "/offers", body)
-    anonymous_client.post(f"/o/{offer['token']}/choice", data={"packageId": package_id})
+    offer = create_offer(owner_client, client, [package])
+    choose_package(anonymous_client, offer, package)
 
     [push] = deliver_pushes(context)
 

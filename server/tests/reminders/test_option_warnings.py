@@ -5,7 +5,8 @@ from sqlalchemy import select
 
 from telli.jobs.runner import run_business_jobs
 from telli.notifications.models import Notification
-from tests.support.jobs import create_expiring_option, extend_option, list_notification_kinds
+from tests.support.calendar import extend_option
+from tests.support.jobs import build_expiry, create_expiring_option, list_notification_kinds
 from tests.support.records import cancel_booking, patch_record
 
 
@@ -49,7 +50,7 @@ def test_warning_is_not_repeated(context, clock, owner_client, option):
 
 def test_extended_option_is_warned_about_again(context, owner_client, option):
     run_business_jobs(context)
-    extend_option(owner_client, option, hours=40)
+    extend_option(owner_client, option, build_expiry(owner_client, hours=40)).raise_for_status()
 
     run_business_jobs(context)
 

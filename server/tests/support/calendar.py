@@ -4,7 +4,7 @@ from datetime import datetime
 
 from telli.bookings.expiry import complete_past_bookings, expire_options
 from telli.tenancy.transactions import begin_business_write
-from tests.support.records import generate_id, post_record, pull_records
+from tests.support.records import generate_id, post_record
 
 
 def get_booking(api_client, booking):
@@ -35,14 +35,6 @@ def move_booking(api_client, booking, **fields):
 
 def list_history(api_client, booking):
     return api_client.get(f"/bookings/{booking['id']}/history").raise_for_status().json()["items"]
-
-
-def list_notification_kinds(api_client):
-    return sorted(record["kind"] for record in pull_records(api_client, "notifications"))
-
-
-def get_error(response):
-    return response.status_code, response.json().get("code")
 
 
 def build_closure(hall, **overrides):

@@ -3,7 +3,7 @@
 from datetime import timedelta
 
 from telli.businesses.models import Business
-from tests.support.records import create_booking, patch_record
+from tests.support.records import create_booking
 
 
 def build_expiry(api_client, hours):
@@ -15,11 +15,6 @@ def create_expiring_option(api_client, hall, client, *, hours=24, **overrides):
     return create_booking(
         api_client, hall, client, status="option", optionExpiresAt=expiry, **overrides
     )
-
-
-def extend_option(api_client, option, *, hours):
-    body = {"optionExpiresAt": build_expiry(api_client, hours), "previousStatus": "option"}
-    return patch_record(api_client, f"/bookings/{option['id']}", body)
 
 
 def list_notifications(api_client):

@@ -7,6 +7,10 @@ def generate_id():
     return str(uuid4())
 
 
+def get_error(response):
+    return response.status_code, response.json().get("code")
+
+
 def post_record(api_client, path, body):
     response = api_client.post(path, json=body)
     assert response.status_code == 201, response.text

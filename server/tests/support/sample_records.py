@@ -1,34 +1,18 @@
-import re
 from functools import cached_property
-from io import BytesIO
-
-from PIL import Image
 
 from telli.jobs.runner import run_all_jobs
 from tests.support.accounts import MemberApiClient, sign_in_as_staff
+from tests.support.offers import create_priced_package, upload_logo
 from tests.support.records import (
     create_booking,
     create_client,
     create_hall,
-    create_package,
     create_payment,
     post_record,
     pull_records,
     set_total_amount,
 )
-
-INVITE_BODY = {
-    "canCreateBooking": True,
-    "canEditBooking": True,
-    "canCancelBooking": False,
-    "canManagePackages": False,
-}
-
-
-def build_logo_file():
-    content = BytesIO()
-    Image.new("RGB", (64, 64), "gold").save(content, "PNG")
-    return ("logo.png", content.getvalue(), "image/png")
+from tests.support.sign_in import create_invite, request_code
 
 
 class SampleRecords:
@@ -62,10 +46,7 @@ class SampleRecords:
 
     @cached_property
     def package(self):
-        package = create_package(self.owner_client)
-        path = f"/packages/{package['id']}/price"
-        self.owner_client.put(path, json={"pricePerGuest": 950_00}).raise_for_status()
-        return package
+        return create_priced_package(self.owner_client, 950_00)
 
     @cached_property
     def offer(self):
@@ -81,7 +62,7 @@ class SampleRecords:
 
     @cached_property
     def invite(self):
-        return post_record(self.owner_client, "/invites", INVITE_BODY)
+        return create_invite(self.owner_client)
 
     @cached_property
     def member(self):
@@ -89,8 +70,7 @@ class SampleRecords:
 
     @cached_property
     def logo(self):
-        response = self.owner_client.put("/business/logo", files={"file": build_logo_file()})
-        return {"id": response.raise_for_status().json()["logoId"]}
+        return {"id": upload_logo(self.owner_client).raise_for_status().json()["logoId"]}
 
     @cached_property
     def auth_session(self):
@@ -126,7 +106,4 @@ class SampleRecords:
         return {name: self.booking[name] for name in ("hallId", "clientId", "date", "session")}
 
     def request_code(self):
-        """Return the body that verifies a newly mailed code."""
-        body = {"email": self.member_client.member.email}
-        challenge = self.member_client.post("/auth/request-code", json=body).json()
-        return challenge | {"code": re.search(r"\d{6}", self.context.mailer.sent_mails[-1].body)[0]}
+        return request_code(self.member_client, email=self.member_client.member.email)

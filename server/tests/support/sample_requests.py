@@ -3,6 +3,7 @@
 import json
 from pathlib import Path
 
+from tests.support.offers import LOGO_CONTENT
 from tests.support.records import (
     build_booking,
     build_client,
@@ -10,7 +11,7 @@ from tests.support.records import (
     build_package,
     build_payment,
 )
-from tests.support.sample_records import INVITE_BODY, build_logo_file
+from tests.support.sign_in import PERMISSION_FLAGS
 
 OPENAPI = json.loads((Path(__file__).parents[2] / "openapi.json").read_bytes())
 OPERATIONS_BY_ROUTE = {
@@ -60,7 +61,7 @@ BODY_BUILDERS = {
     "POST /clients": lambda records: build_client(),
     "POST /hall-closures": lambda records: records.build_closure(),
     "POST /halls": lambda records: build_hall(),
-    "POST /invites": lambda records: dict(INVITE_BODY),
+    "POST /invites": lambda records: dict(PERMISSION_FLAGS),
     "POST /invites/accept": lambda records: {"code": records.invite["code"]},
     "POST /me/reauthenticate": lambda records: records.request_code(),
     "POST /offers": lambda records: records.build_offer(),
@@ -77,7 +78,7 @@ BODY_BUILDERS = {
 IMPORT_CSV = "Tarih;Salon;Seans;Müşteri\n10.07.2027;Kristal;Akşam;Selin Çelik\n"
 FILES_BY_ROUTE = {
     "POST /imports": ("bookings.csv", IMPORT_CSV.encode(), "text/csv"),
-    "PUT /business/logo": build_logo_file(),
+    "PUT /business/logo": ("logo.png", LOGO_CONTENT, "image/png"),
 }
 
 REAUTHENTICATED_ROUTES = ("DELETE /me", "PUT /me/password")

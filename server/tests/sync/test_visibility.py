@@ -3,26 +3,17 @@ import pytest
 from telli.sync.visibility import SYNCED_MODELS
 from telli.tenancy.models import SyncedModel
 from tests.support.calendar import create_closure, create_waitlist_entry
+from tests.support.offers import create_offer
 from tests.support.records import (
     cancel_booking,
-    create_package,
-    create_payment,
-    post_record,
     pull_records,
-    set_total_amount,
 )
 
 
 @pytest.fixture
-def all_entities(owner_client, staff_client, hall, client, booking):
+def all_entities(owner_client, staff_client, hall, client, booking, deposit, package):
     """Create a record of every synced entity."""
-    set_total_amount(owner_client, booking, 100_000_00)
-    create_payment(owner_client, booking)
-    package = create_package(owner_client)
-    price_path = f"/packages/{package['id']}/price"
-    owner_client.put(price_path, json={"pricePerGuest": 950_00}).raise_for_status()
-    offer = {"clientId": client["id"], "packageIds": [package["id"]], "showPrices": True}
-    post_record(owner_client, "/offers", offer)
+    create_offer(owner_client, client, [package])
     create_closure(owner_client, hall, sessions=["day"])
     create_waitlist_entry(owner_client, hall, client)
     cancel_booking(owner_client, booking)

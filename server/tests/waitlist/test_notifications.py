@@ -7,10 +7,10 @@ from tests.support.calendar import (
     change_status,
     create_closure,
     create_waitlist_entry,
-    list_notification_kinds,
     move_booking,
     run_booking_jobs,
 )
+from tests.support.jobs import list_notification_kinds
 from tests.support.records import (
     cancel_booking,
     create_booking,
