@@ -1,11 +1,12 @@
-// Exports the production Hermes bundles, and fails if one contains development or test code.
+// Exports the production Hermes bundles, and fails if one is too large or has dev or test code.
 import assert from "node:assert/strict";
 import { execSync } from "node:child_process";
-import { readFileSync } from "node:fs";
+import { readFileSync, statSync } from "node:fs";
 import path from "node:path";
 
 const ROOT_DIRECTORY = path.resolve(import.meta.dirname, "..");
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "dist/bundle-check");
+const MAX_BUNDLE_MEGABYTES = 6;
 // Source maps list paths from the repository root, such as "/src/app/App.tsx".
 const FORBIDDEN_MODULE_PATH = /^\/(dev|test|e2e)\/|^\/src\/.*\.test\.tsx?$/;
 
@@ -22,7 +23,8 @@ execSync(`expo export --source-maps --output-dir "${OUTPUT_DIRECTORY}"`, {
 const { fileMetadata } = readOutputJson("metadata.json");
 
 for (const platform of ["ios", "android"]) {
-  const { sources: modulePaths } = readOutputJson(`${fileMetadata[platform].bundle}.map`);
+  const bundlePath = fileMetadata[platform].bundle;
+  const { sources: modulePaths } = readOutputJson(`${bundlePath}.map`);
   assert.ok(
     modulePaths.includes("/index.ts"),
     `The ${platform} source map lacks /index.ts, so FORBIDDEN_MODULE_PATH cannot match its paths.`,
@@ -33,4 +35,11 @@ for (const platform of ["ios", "android"]) {
     `The ${platform} bundle contains ${forbiddenPaths.join(", ")}`,
   );
   console.log(`${platform}: ${modulePaths.length} modules, none from dev/, test/ or e2e/`);
+
+  const megabytes = statSync(path.join(OUTPUT_DIRECTORY, bundlePath)).size / 1e6;
+  console.log(`${platform}: ${megabytes.toFixed(2)} MB`);
+  assert.ok(
+    megabytes < MAX_BUNDLE_MEGABYTES,
+    `The ${platform} bundle exceeds ${MAX_BUNDLE_MEGABYTES} MB.`,
+  );
 }
