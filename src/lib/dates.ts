@@ -3,17 +3,17 @@
 import { addYears } from "date-fns/addYears";
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
-import { fromZonedTime } from "date-fns-tz/fromZonedTime";
 import { getTimezoneOffset } from "date-fns-tz/getTimezoneOffset";
 
 import { MAX_YEARS_AHEAD } from "@/constants/limits";
-import { BUSINESS_TIME_ZONE, DAY_MS } from "@/constants/time";
+import { BUSINESS_TIME_ZONE, DAY_MS, MINUTE_MS } from "@/constants/time";
+
+// Istanbul has no daylight saving time, and each look-up through `Intl` is slow.
+const UTC_OFFSET_MS = getTimezoneOffset(BUSINESS_TIME_ZONE, new Date());
 
 /** Returns Istanbul's wall clock at `instant` as "2027-07-03T19:30". */
 function getBusinessDateTime(instant: number | string): string {
-  const date = new Date(instant);
-  const offsetMs = getTimezoneOffset(BUSINESS_TIME_ZONE, date);
-  return new Date(date.getTime() + offsetMs).toISOString().slice(0, 16);
+  return new Date(new Date(instant).getTime() + UTC_OFFSET_MS).toISOString().slice(0, 16);
 }
 
 /** Returns the date in Istanbul at `instant`, whatever the device's time zone. */
@@ -26,9 +26,14 @@ export function getBusinessTime(instant: number | string): string {
   return getBusinessDateTime(instant).slice(11);
 }
 
+/** Returns 00:00 in Istanbul on `date`, in epoch milliseconds. */
+export function getStartOfDayMs(date: string): number {
+  return Date.parse(date) - UTC_OFFSET_MS;
+}
+
 /** Returns the instant of 23:59 in Istanbul on `date`. */
 export function getEndOfDay(date: string): string {
-  return fromZonedTime(`${date}T23:59:00`, BUSINESS_TIME_ZONE).toISOString();
+  return new Date(getStartOfDayMs(date) + DAY_MS - MINUTE_MS).toISOString();
 }
 
 export function addDays(date: string, dayCount: number): string {

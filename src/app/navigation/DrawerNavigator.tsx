@@ -24,6 +24,8 @@ export function DrawerNavigator(): ReactNode {
         drawerContent={(drawerProps) => <DrawerContent {...drawerProps} />}
         screenOptions={{
           headerShown: false,
+          // Visited screens stay mounted, and would otherwise rebuild their lists at every save.
+          freezeOnBlur: true,
           drawerType: "front",
           drawerStyle: styles.drawer,
           overlayStyle: styles.overlay,

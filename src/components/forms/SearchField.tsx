@@ -15,9 +15,15 @@ interface SearchFieldProps {
   placeholder: string;
   value: string;
   onChange: (query: string) => void;
+  onFocus?: () => void;
 }
 
-export function SearchField({ placeholder, value, onChange }: SearchFieldProps): ReactNode {
+export function SearchField({
+  placeholder,
+  value,
+  onChange,
+  onFocus,
+}: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   return (
@@ -29,6 +35,7 @@ export function SearchField({ placeholder, value, onChange }: SearchFieldProps):
         placeholder={placeholder}
         value={value}
         onChangeText={onChange}
+        onFocus={onFocus}
         autoCorrect={false}
         returnKeyType="search"
       />

@@ -31,12 +31,14 @@ export type BookingListRow =
 /** Lists the bookings by date and session. Sorting the distinct dates is the cheaper sort. */
 const listChronologically = memoizeByIdentity((bookings: Tables["bookings"]) => {
   const bookingsByDate = getBookingsByDate(bookings);
-  return [...bookingsByDate.keys()].sort().flatMap((date) => {
+  const sortedBookings: Booking[] = [];
+  for (const date of [...bookingsByDate.keys()].sort()) {
     const dayBookings = bookingsByDate.get(date) ?? [];
-    return HALL_SESSIONS.flatMap((session) =>
-      dayBookings.filter((booking) => booking.session === session),
-    );
-  });
+    for (const session of HALL_SESSIONS) {
+      sortedBookings.push(...dayBookings.filter((booking) => booking.session === session));
+    }
+  }
+  return sortedBookings;
 });
 
 /** Lists the bookings whose client's name or phone matches `query`, by date and session. */

@@ -18,6 +18,11 @@ export const getClientSearchText = memoizeByIdentity(
   ({ name, phone }: Client) => ` ${normalizeSearchText(name)} ${phone?.replace("+", "00") ?? ""}`,
 );
 
+/** Call it when a search field gets focus: the keyboard's animation then hides the work. */
+export function indexClients(clients: Tables["clients"]): void {
+  for (const client of clients.values()) getClientSearchText(client);
+}
+
 const getSortEntry = memoizeByIdentity((client: Client) => ({
   client,
   sortKey: buildSortKey(client.name),

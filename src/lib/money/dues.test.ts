@@ -1,7 +1,7 @@
 import { buildPricedRecords } from "@test/moneyRecords";
 import { buildBooking, buildBookingMoney, buildTables, NOW, TODAY } from "@test/records";
 
-import { filterOverdue, listDues } from "./dues";
+import { countOverdue, filterOverdue, listDues } from "./dues";
 
 it("takes the event's day as the due date of a balance without one", () => {
   const tables = buildTables(buildPricedRecords({ booking: { date: "2027-07-03" } }));
@@ -37,7 +37,8 @@ it.each([
   ["due today", 0, { money: { nextDueDate: TODAY } }],
   ["left after the event", 1, { booking: { date: "2027-06-01", status: "completed" } }],
 ] as const)("counts a balance %s as %i overdue", (_, expectedCount, overrides) => {
-  const dues = listDues(buildTables(buildPricedRecords(overrides)), NOW);
+  const tables = buildTables(buildPricedRecords(overrides));
 
-  expect(filterOverdue(dues, TODAY)).toHaveLength(expectedCount);
+  expect(filterOverdue(listDues(tables, NOW), TODAY)).toHaveLength(expectedCount);
+  expect(countOverdue(tables, NOW)).toBe(expectedCount);
 });

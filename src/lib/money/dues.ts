@@ -1,8 +1,10 @@
 import type { Booking } from "@/lib/api/types";
-import { groupBy, memoizeByIdentity } from "@/lib/collections";
+import { getEffectiveStatus } from "@/lib/bookings/status";
+import { groupBy } from "@/lib/collections";
+import { getBusinessDate } from "@/lib/dates";
 import type { Tables } from "@/lib/sync/tables";
 
-import { summarizeBookings, type SummarizedBooking } from "./summary";
+import { getMoneySummary } from "./summary";
 
 export interface Due {
   booking: Booking;
@@ -12,15 +14,22 @@ export interface Due {
   dueDate: string;
 }
 
-const listOpenBalances = memoizeByIdentity((bookings: SummarizedBooking[]): Due[] => {
+/** Lists the open balances whose due date `isSelected`, unsorted and without cancelled bookings. */
+export function selectDues(
+  tables: Tables,
+  now: number,
+  isSelected: (dueDate: string) => boolean = () => true,
+): Due[] {
   const dues: Due[] = [];
-  for (const { booking, summary } of bookings) {
-    const { balance, nextDueDate } = summary;
-    if (balance === null || balance <= 0) continue;
-    dues.push({ booking, balance, nextDueDate, dueDate: nextDueDate ?? booking.date });
+  for (const booking of tables.bookings.values()) {
+    const nextDueDate = tables.bookingMoney.get(booking.id)?.nextDueDate ?? null;
+    const dueDate = nextDueDate ?? booking.date;
+    if (!isSelected(dueDate) || getEffectiveStatus(booking, now) === "cancelled") continue;
+    const { balance } = getMoneySummary(tables, booking.id);
+    if (balance !== null && balance > 0) dues.push({ booking, balance, nextDueDate, dueDate });
   }
-  return sortByDate(dues, (due) => due.dueDate);
-});
+  return dues;
+}
 
 export function sortByDate<Item>(items: Item[], getDate: (item: Item) => string): Item[] {
   const itemsByDate = groupBy(items, getDate);
@@ -28,10 +37,15 @@ export function sortByDate<Item>(items: Item[], getDate: (item: Item) => string)
 }
 
 /** Lists the balances of all bookings that are not cancelled, earliest `dueDate` first. */
-export function listDues(tables: Tables, now: number): readonly Due[] {
-  return listOpenBalances(summarizeBookings(tables, now).active);
+export function listDues(tables: Tables, now: number): Due[] {
+  return sortByDate(selectDues(tables, now), (due) => due.dueDate);
 }
 
 export function filterOverdue(dues: readonly Due[], today: string): Due[] {
   return dues.filter((due) => due.dueDate < today);
+}
+
+export function countOverdue(tables: Tables, now: number): number {
+  const today = getBusinessDate(now);
+  return selectDues(tables, now, (dueDate) => dueDate < today).length;
 }

@@ -1,4 +1,5 @@
 import type { Payment, Schemas } from "@/lib/api/types";
+import type { Tables } from "@/lib/sync/tables";
 
 export type PaymentKind = Schemas["PaymentKind"];
 export type PaymentMethod = Schemas["PaymentMethod"];
@@ -12,14 +13,19 @@ export function getNetAmount({ amount, kind, voidedAt }: Payment): number {
   return kind === "refund" ? -amount : amount;
 }
 
-export function sumNetAmounts(payments: readonly Payment[]): number {
-  return payments.reduce((sum, payment) => sum + getNetAmount(payment), 0);
+/** Lists the earliest payment first. It scans the table, so do not call it for each row of a list. */
+export function listBookingPayments(payments: Tables["payments"], bookingId: string): Payment[] {
+  return [...payments.values()]
+    .filter((payment) => payment.bookingId === bookingId)
+    .sort(
+      (first, second) =>
+        Date.parse(first.paidAt) - Date.parse(second.paidAt) ||
+        Date.parse(first.createdAt) - Date.parse(second.createdAt),
+    );
 }
 
-export function sortPayments(payments: readonly Payment[]): Payment[] {
-  return [...payments].sort(
-    (first, second) =>
-      Date.parse(first.paidAt) - Date.parse(second.paidAt) ||
-      Date.parse(first.createdAt) - Date.parse(second.createdAt),
-  );
+export function sumDeposits(payments: Tables["payments"], bookingId: string): number {
+  return listBookingPayments(payments, bookingId)
+    .filter((payment) => payment.kind === "deposit")
+    .reduce((sum, payment) => sum + getNetAmount(payment), 0);
 }

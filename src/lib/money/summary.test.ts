@@ -27,6 +27,5 @@ it.each([
   expect(summary).toMatchObject({
     paidAmount: expectedPaidAmount,
     balance: 100_000_00 - expectedPaidAmount,
-    depositAmount: 30_000_00,
   });
 });

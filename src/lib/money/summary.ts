@@ -1,18 +1,13 @@
-import type { Booking, Payment } from "@/lib/api/types";
+import type { Booking } from "@/lib/api/types";
 import { getEffectiveStatus } from "@/lib/bookings/status";
 import { memoizeByIdentity } from "@/lib/collections";
 import type { Tables } from "@/lib/sync/tables";
 
 import { getNetAmount } from "./payments";
 
-interface PaymentTotals {
-  payments: Payment[];
+export interface MoneySummary {
   /** Payments less refunds, without voided ones. */
   paidAmount: number;
-  depositAmount: number;
-}
-
-export interface MoneySummary extends PaymentTotals {
   /** Null while the booking has no price, as `balance` is. */
   totalAmount: number | null;
   balance: number | null;
@@ -20,22 +15,13 @@ export interface MoneySummary extends PaymentTotals {
   isRefundDecided: boolean;
 }
 
-const NO_PAYMENTS: PaymentTotals = { payments: [], paidAmount: 0, depositAmount: 0 };
-
 const sumPaymentsByBooking = memoizeByIdentity((payments: Tables["payments"]) => {
-  const totalsByBooking = new Map<string, PaymentTotals>();
+  const paidAmounts = new Map<string, number>();
   for (const payment of payments.values()) {
-    let totals = totalsByBooking.get(payment.bookingId);
-    if (!totals) {
-      totals = { payments: [], paidAmount: 0, depositAmount: 0 };
-      totalsByBooking.set(payment.bookingId, totals);
-    }
-    const netAmount = getNetAmount(payment);
-    totals.payments.push(payment);
-    totals.paidAmount += netAmount;
-    if (payment.kind === "deposit") totals.depositAmount += netAmount;
+    const { bookingId } = payment;
+    paidAmounts.set(bookingId, (paidAmounts.get(bookingId) ?? 0) + getNetAmount(payment));
   }
-  return totalsByBooking;
+  return paidAmounts;
 });
 
 export function getMoneySummary(
@@ -43,17 +29,14 @@ export function getMoneySummary(
   bookingId: string,
 ): MoneySummary {
   const money = tables.bookingMoney.get(bookingId);
-  const { payments, paidAmount, depositAmount } =
-    sumPaymentsByBooking(tables.payments).get(bookingId) ?? NO_PAYMENTS;
+  const paidAmount = sumPaymentsByBooking(tables.payments).get(bookingId) ?? 0;
   const totalAmount = money?.totalAmount ?? null;
   return {
     totalAmount,
     balance: totalAmount === null ? null : totalAmount - paidAmount,
     paidAmount,
-    depositAmount,
     nextDueDate: money?.nextDueDate ?? null,
     isRefundDecided: money?.isRefundDecided ?? false,
-    payments,
   };
 }
 

@@ -1,16 +1,11 @@
-import { getTimezoneOffset } from "date-fns-tz/getTimezoneOffset";
-
-import { BUSINESS_TIME_ZONE, DAY_MS, HOUR_MS } from "@/constants/time";
+import { DAY_MS, HOUR_MS } from "@/constants/time";
 import type { Booking, Member } from "@/lib/api/types";
 import { getEffectiveStatus } from "@/lib/bookings/status";
-import { addDays, getBusinessDate } from "@/lib/dates";
-import { listDues } from "@/lib/money/dues";
+import { addDays, getBusinessDate, getStartOfDayMs } from "@/lib/dates";
+import { selectDues } from "@/lib/money/dues";
 import type { Tables } from "@/lib/sync/tables";
 
 const REMINDER_TIME_OF_DAY_MS = 9 * HOUR_MS;
-
-// Istanbul has no daylight saving time, and a look-up for each booking would be slow.
-const UTC_OFFSET_MS = getTimezoneOffset(BUSINESS_TIME_ZONE, new Date());
 
 /** In order of urgency: options and payments need a call to the client. */
 export const REMINDER_KINDS = ["option", "payment", "event"] as const;
@@ -40,7 +35,7 @@ function buildDateReminder(
   date: string,
   leadDays: number,
 ): Reminder {
-  const startOfDay = Date.parse(date) - UTC_OFFSET_MS;
+  const startOfDay = getStartOfDayMs(date);
   return {
     id: `${kind}/${booking.id}/${date}`,
     kind,
@@ -70,9 +65,7 @@ function listEventReminders(query: ReminderQuery, leadDays: number): Reminder[] 
 
 function listPaymentReminders(query: ReminderQuery, leadDays: number): Reminder[] {
   if (query.member.role !== "owner") return [];
-  const isSelected = createDateFilter(query, leadDays);
-  return listDues(query.tables, query.now)
-    .filter(({ dueDate }) => isSelected(dueDate))
+  return selectDues(query.tables, query.now, createDateFilter(query, leadDays))
     .map(({ booking, dueDate }) => buildDateReminder("payment", booking, dueDate, leadDays))
     .filter(({ booking, triggerAt }) => getEffectiveStatus(booking, triggerAt) !== "cancelled");
 }

@@ -9,9 +9,9 @@ import { Button } from "@/components/Button";
 import { SearchField } from "@/components/forms/SearchField";
 import { ScreenList } from "@/components/screen/ScreenList";
 import { SyncRefreshControl } from "@/components/screen/SyncRefreshControl";
-import { useNow } from "@/contexts/clock";
 import { usePermissions } from "@/contexts/membership";
 import { useTable } from "@/contexts/store";
+import { useStatusTime } from "@/contexts/useStatusTime";
 import {
   type BookingFilter,
   type BookingListRow,
@@ -19,6 +19,7 @@ import {
   groupByFilter,
   searchBookings,
 } from "@/lib/bookings/list";
+import { indexClients } from "@/lib/clients/clientSearch";
 
 import { BookingCard } from "./components/BookingCard";
 import { BookingFilterChips } from "./components/BookingFilterChips";
@@ -31,7 +32,7 @@ export function BookingsScreen(): ReactNode {
   const { canCreateBooking } = usePermissions();
   const bookings = useTable("bookings");
   const clients = useTable("clients");
-  const now = useNow();
+  const now = useStatusTime();
   const [query, setQuery] = useState("");
   const deferredQuery = useDeferredValue(query);
   const [selectedFilter, setSelectedFilter] = useState<BookingFilter | null>(null);
@@ -54,6 +55,7 @@ export function BookingsScreen(): ReactNode {
               placeholder={t("bookings.list.search")}
               value={query}
               onChange={setQuery}
+              onFocus={() => indexClients(clients)}
             />
             <BookingFilterChips
               bookingsByFilter={bookingsByFilter}

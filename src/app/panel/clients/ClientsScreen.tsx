@@ -14,7 +14,7 @@ import { SyncRefreshControl } from "@/components/screen/SyncRefreshControl";
 import { EmptyState } from "@/components/states";
 import { usePermissions } from "@/contexts/membership";
 import { useTable } from "@/contexts/store";
-import { searchClients } from "@/lib/clients/clientSearch";
+import { indexClients, searchClients } from "@/lib/clients/clientSearch";
 
 import { ClientCard } from "./components/ClientCard";
 
@@ -33,7 +33,12 @@ export function ClientsScreen(): ReactNode {
       title={t("clients.title")}
       toolbar={
         hasClients && (
-          <SearchField placeholder={t("clients.search")} value={query} onChange={setQuery} />
+          <SearchField
+            placeholder={t("clients.search")}
+            value={query}
+            onChange={setQuery}
+            onFocus={() => indexClients(clients)}
+          />
         )
       }
       footer={

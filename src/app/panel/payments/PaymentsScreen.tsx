@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DrawerScreen } from "@/app/panel/DrawerScreen";
@@ -7,9 +7,10 @@ import { Chip, ChipScroller } from "@/components/Chip";
 import { Column } from "@/components/layout";
 import { ScreenList } from "@/components/screen/ScreenList";
 import { SyncRefreshControl } from "@/components/screen/SyncRefreshControl";
-import { useNow, useToday } from "@/contexts/clock";
+import { useToday } from "@/contexts/clock";
 import { useTables } from "@/contexts/store";
 import { useFormatters } from "@/contexts/useFormatters";
+import { useStatusTime } from "@/contexts/useStatusTime";
 import type { Booking } from "@/lib/api/types";
 import { type Due, filterOverdue, listDues } from "@/lib/money/dues";
 import { listUnpricedBookings } from "@/lib/money/overview";
@@ -25,19 +26,18 @@ export function PaymentsScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatInteger } = useFormatters();
   const tables = useTables();
-  const now = useNow();
+  const now = useStatusTime();
   const today = useToday();
   const [listName, setListName] = useState<ListName>("due");
-  const dues = listDues(tables, now);
-  const lists: Record<ListName, readonly (Due | Booking)[]> = {
-    due: dues,
-    overdue: filterOverdue(dues, today),
-    unpriced: listUnpricedBookings(tables, now, today),
-  };
+  const lists = useMemo(() => {
+    const dues = listDues(tables, now);
+    const unpriced = listUnpricedBookings(tables, now, today);
+    return { due: dues, overdue: filterOverdue(dues, today), unpriced };
+  }, [tables, now, today]);
 
   return (
     <DrawerScreen title={t("navigation.Payments")} headerAction={<ExportButton />}>
-      <ScreenList
+      <ScreenList<Due | Booking>
         data={lists[listName]}
         keyExtractor={(item) => ("booking" in item ? item.booking.id : item.id)}
         renderItem={({ item }) =>
@@ -51,7 +51,7 @@ export function PaymentsScreen(): ReactNode {
         ListHeaderComponent={
           <Column>
             <HeldMoneyBanner />
-            <TotalCards dues={dues} />
+            <TotalCards dues={lists.due} />
             <EventMonthChart />
             <ChipScroller>
               {LIST_NAMES.map((name) => (

@@ -10,8 +10,8 @@ import { Column } from "@/components/layout";
 import { ScreenList } from "@/components/screen/ScreenList";
 import { SyncRefreshControl } from "@/components/screen/SyncRefreshControl";
 import { EmptyState } from "@/components/states";
-import { useNow } from "@/contexts/clock";
 import { useTables } from "@/contexts/store";
+import { useStatusTime } from "@/contexts/useStatusTime";
 import { listWaitlists } from "@/lib/waitlist/entries";
 
 import { WaitlistCard } from "./components/WaitlistCard";
@@ -19,7 +19,7 @@ import { WaitlistCard } from "./components/WaitlistCard";
 export function WaitlistScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = usePanelNavigation();
-  const waitlists = listWaitlists(useTables(), useNow());
+  const waitlists = listWaitlists(useTables(), useStatusTime());
   const firstFree = waitlists.find(({ slotState }) => slotState.status === "free");
   const firstTaken = waitlists.find(({ slotState }) => slotState.status !== "free");
 

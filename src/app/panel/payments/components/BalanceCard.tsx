@@ -9,8 +9,9 @@ import { TextButton } from "@/components/TextButton";
 import { Column, Row } from "@/components/layout";
 import { spacing } from "@/constants/theme";
 import { usePermissions } from "@/contexts/membership";
+import { useTable } from "@/contexts/store";
 import type { Booking } from "@/lib/api/types";
-import { sortPayments } from "@/lib/money/payments";
+import { listBookingPayments } from "@/lib/money/payments";
 import { isRefundUndecided } from "@/lib/money/summary";
 
 import { useIsCancelled } from "../useIsCancelled";
@@ -28,7 +29,8 @@ export function BalanceCard({ booking }: { booking: Booking }): ReactNode {
   const bookingId = booking.id;
   const summary = useMoneySummary(bookingId);
   const isCancelled = useIsCancelled(booking);
-  const hasPayments = summary.payments.length > 0;
+  const payments = listBookingPayments(useTable("payments"), bookingId);
+  const hasPayments = payments.length > 0;
   if (!isOwner || (isCancelled && !hasPayments)) return null;
 
   const hasPriceAction = !isCancelled && summary.totalAmount !== null;
@@ -39,7 +41,7 @@ export function BalanceCard({ booking }: { booking: Booking }): ReactNode {
       {hasPayments && (
         <Column gap={0} style={styles.section}>
           <Divider />
-          {sortPayments(summary.payments).map((payment) => (
+          {payments.map((payment) => (
             <PaymentRow key={payment.id} payment={payment} />
           ))}
         </Column>

@@ -9,10 +9,11 @@ import { Card } from "@/components/Card";
 import { IconButton } from "@/components/IconButton";
 import { Column, Row } from "@/components/layout";
 import { type ColorName, spacing } from "@/constants/theme";
-import { useNow, useToday } from "@/contexts/clock";
+import { useToday } from "@/contexts/clock";
 import { useTables } from "@/contexts/store";
 import { useColors } from "@/contexts/theme";
 import { useFormatters } from "@/contexts/useFormatters";
+import { useStatusTime } from "@/contexts/useStatusTime";
 import { sumByEventMonth } from "@/lib/money/overview";
 import { addMonths, getMonth } from "@/lib/months";
 
@@ -28,7 +29,7 @@ export function EventMonthChart(): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatDate } = useFormatters();
   const tables = useTables();
-  const now = useNow();
+  const now = useStatusTime();
   const currentMonth = getMonth(useToday());
   const barCount = useWindowDimensions().width >= WIDE_WINDOW_WIDTH ? 7 : 6;
   const [firstMonth, setFirstMonth] = useState(addMonths(currentMonth, -PAST_MONTH_COUNT));

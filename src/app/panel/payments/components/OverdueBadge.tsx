@@ -1,15 +1,17 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useDeferredValue, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Badge } from "@/components/Badge";
-import { useNow, useToday } from "@/contexts/clock";
 import { useTables } from "@/contexts/store";
-import { filterOverdue, listDues } from "@/lib/money/dues";
+import { useStatusTime } from "@/contexts/useStatusTime";
+import { countOverdue } from "@/lib/money/dues";
 
 export function OverdueBadge(): ReactNode {
   const { t } = useTranslation();
-  const dues = listDues(useTables(), useNow());
-  const count = filterOverdue(dues, useToday()).length;
+  // The closed drawer stays mounted, and its count must not delay the visible screen.
+  const tables = useDeferredValue(useTables());
+  const now = useStatusTime();
+  const count = useMemo(() => countOverdue(tables, now), [tables, now]);
   if (count === 0) return null;
   return <Badge tone="danger" label={t("payments.due.overdueCount", { count })} />;
 }

@@ -1,5 +1,5 @@
 import Lock from "lucide-react-native/icons/lock";
-import type { ReactNode } from "react";
+import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/AppText";
@@ -8,11 +8,12 @@ import { AmountField } from "@/components/forms/AmountField";
 import { Field } from "@/components/forms/Field";
 import { Row } from "@/components/layout";
 import { spacing } from "@/constants/theme";
+import { useTable } from "@/contexts/store";
 import { useFormatters } from "@/contexts/useFormatters";
 import { formatAmountText } from "@/lib/money/amountText";
+import { sumDeposits } from "@/lib/money/payments";
 
 import type { PriceInput } from "../priceForm";
-import { useMoneySummary } from "../useMoneySummary";
 
 import { MethodChips } from "./MethodChips";
 import { NextDueDateField } from "./NextDueDateField";
@@ -37,7 +38,8 @@ export function PriceInputs({
 }: PriceInputsProps): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormatters();
-  const { depositAmount: savedDeposit } = useMoneySummary(bookingId);
+  const payments = useTable("payments");
+  const savedDeposit = useMemo(() => sumDeposits(payments, bookingId), [payments, bookingId]);
   const hasNewDeposit = value.depositAmount !== "";
   // A deposit that arrives from another phone must not hide the one being typed.
   const isDepositLocked = savedDeposit > 0 && !hasNewDeposit;
