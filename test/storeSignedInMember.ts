@@ -21,6 +21,6 @@ export async function storeSignedInMember(
 ) {
   const serverTables = buildTables(records);
   await secureStorage.setItem(CREDENTIALS_KEY, JSON.stringify(buildCredentials(credentials)));
-  await writeCache(storage, MEMBER_ID, { cursor: "cursor", serverTables, updates: serverTables });
+  await writeCache(storage, MEMBER_ID, { cursor: "cursor", updates: serverTables });
   await writeQueue(storage, MEMBER_ID, queue);
 }

@@ -3,6 +3,7 @@ import { buildBooking, buildPendingChange, buildTables, MEMBER_ID } from "@test/
 import { buildBookingCreate } from "@test/sync/changes";
 
 import { LocalStore } from "./LocalStore";
+import { acknowledgeChange } from "./queue";
 
 const QUEUE_KEY = `${MEMBER_ID}/queue`;
 const BUSINESS_SHARD_KEY = `${MEMBER_ID}/cache/v1/shards/businesses/10`;
@@ -68,4 +69,12 @@ it("drops the stored records that a full sync does not hold", async () => {
   await store.storePull({ cursor: "2", updates: buildTables({ halls: [] }), isFullSync: true });
 
   expect((await loadStore()).state.getState().tables.halls.size).toBe(0);
+});
+
+it("keeps the identity of its tables when a change is acknowledged", async () => {
+  const { tables } = store.state.getState();
+
+  await store.updateQueue((queue) => acknowledgeChange(queue, change.id));
+
+  expect(store.state.getState().tables).toBe(tables);
 });

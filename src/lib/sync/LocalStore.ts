@@ -8,7 +8,7 @@ import { getMemberPrefix, listKeys } from "./memberStorage";
 import type { Pull } from "./pullChanges";
 import { type Queue, removeSyncedChanges } from "./queue";
 import { getQueueKey, readQueue, writeQueue } from "./queueStorage";
-import { EMPTY_TABLES, mergeTables, type Tables } from "./tables";
+import { EMPTY_TABLES, ENTITY_NAMES, mergeTables, type Tables } from "./tables";
 
 export interface LocalState extends Cache {
   isLoaded: boolean;
@@ -62,7 +62,7 @@ export class LocalStore {
       if (cursor === state.cursor && queue === state.queue) return;
 
       if (isFullSync) await clearCache(this.storage, this.memberId);
-      await writeCache(this.storage, this.memberId, { cursor, serverTables, updates });
+      await writeCache(this.storage, this.memberId, { cursor, updates });
       if (queue !== state.queue) await writeQueue(this.storage, this.memberId, queue);
       this.publishState({ cursor, serverTables }, queue);
     });
@@ -80,7 +80,11 @@ export class LocalStore {
   }
 
   private publishState({ cursor, serverTables }: Cache, queue: Queue): void {
-    const tables = applyPendingChanges(serverTables, queue);
+    const previousTables = this.state.getState().tables;
+    const nextTables = applyPendingChanges(serverTables, queue);
+    // An acknowledgement or a failed attempt changes no table, so no screen need recalculate.
+    const isUnchanged = ENTITY_NAMES.every((name) => nextTables[name] === previousTables[name]);
+    const tables = isUnchanged ? previousTables : nextTables;
     this.state.setState({ isLoaded: true, cursor, serverTables, queue, tables });
   }
 

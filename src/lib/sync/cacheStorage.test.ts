@@ -21,7 +21,7 @@ const CURSOR_KEY = `${MEMBER_ID}/cache/v1/cursor`;
 
 async function storeTables(serverTables: Tables) {
   const storage = new FakeStorage();
-  await writeCache(storage, MEMBER_ID, { cursor: "1", serverTables, updates: serverTables });
+  await writeCache(storage, MEMBER_ID, { cursor: "1", updates: serverTables });
   return storage;
 }
 
@@ -39,10 +39,22 @@ it("writes only the changed shard, and then the cursor", async () => {
   const setItem = jest.spyOn(storage, "setItem");
   const updates = { ...EMPTY_TABLES, bookings: new Map([[booking.id, booking]]) };
 
-  await writeCache(storage, MEMBER_ID, { cursor: "2", serverTables, updates });
+  await writeCache(storage, MEMBER_ID, { cursor: "2", updates });
 
   const writtenKeys = setItem.mock.calls.map(([key]) => key);
   expect(writtenKeys).toEqual([`${MEMBER_ID}/cache/v1/shards/bookings/ab`, CURSOR_KEY]);
+});
+
+it("keeps a shard's other records when one is deleted", async () => {
+  const booking = buildBooking({ id: "ab01" });
+  const otherBooking = buildBooking({ id: "ab02" });
+  const storage = await storeTables(buildTables({ bookings: [booking, otherBooking] }));
+  const updates = buildTables({ bookings: [{ ...booking, deletedAt: "2027-06-08T09:00:00Z" }] });
+
+  await writeCache(storage, MEMBER_ID, { cursor: "2", updates });
+
+  const { serverTables } = await readCache(storage, MEMBER_ID);
+  expect([...serverTables.bookings.values()]).toEqual([otherBooking]);
 });
 
 it("removes the cursor before the shards", async () => {

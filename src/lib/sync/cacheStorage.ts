@@ -3,6 +3,7 @@
  * The cursor is written last and removed first, so it never covers records that are not stored.
  */
 
+import { groupBy } from "@/lib/collections";
 import type { KeyValueStorage } from "@/services/types";
 
 import { getMemberPrefix, listKeys } from "./memberStorage";
@@ -11,6 +12,8 @@ import {
   createEmptyTables,
   EMPTY_TABLES,
   ENTITY_NAMES,
+  type EntityName,
+  mergeTable,
   type RecordLists,
   type Table,
   type Tables,
@@ -64,20 +67,22 @@ export async function readCache(storage: KeyValueStorage, memberId: string): Pro
   return { cursor, serverTables };
 }
 
-/** Writes the shards of `serverTables` that hold a record of `updates`, and then the cursor. */
+/** Merges `updates` into the stored shards that they belong to, and then writes the cursor. */
 export async function writeCache(
   storage: KeyValueStorage,
   memberId: string,
-  { cursor, serverTables, updates }: { cursor: string; serverTables: Tables; updates: Tables },
+  { cursor, updates }: { cursor: string; updates: Tables },
 ): Promise<void> {
   for (const entity of ENTITY_NAMES) {
-    if (updates[entity].size === 0) continue;
-    const shards = collectShards(serverTables[entity], updates[entity].keys());
-    for (const batch of splitIntoBatches([...shards])) {
+    const keyPrefix = `${getShardPrefix(memberId)}${entity}/`;
+    const table: Table = updates[entity];
+    const updatesByKey = groupBy(table, ([recordId]) => keyPrefix + getShardName(recordId));
+    for (const keys of splitIntoBatches([...updatesByKey.keys()])) {
+      const shards = await storage.multiGet(keys);
       await storage.multiSet(
-        batch.map(([shardName, records]) => [
-          `${getShardPrefix(memberId)}${entity}/${shardName}`,
-          JSON.stringify({ [entity]: records }),
+        shards.map(([key, json]) => [
+          key,
+          mergeShard(entity, parseShard(key, json ?? "{}"), new Map(updatesByKey.get(key))),
         ]),
       );
     }
@@ -85,11 +90,10 @@ export async function writeCache(
   await storage.setItem(getCursorKey(memberId), cursor);
 }
 
-function collectShards(table: Table, recordIds: Iterable<string>): Map<string, object[]> {
-  const shards = new Map<string, object[]>();
-  for (const recordId of recordIds) shards.set(getShardName(recordId), []);
-  for (const record of table.values()) shards.get(getShardName(record.id))?.push(record);
-  return shards;
+/** Returns the JSON of `shard` with `updates` applied. */
+function mergeShard(entity: EntityName, shard: RecordLists, updates: Table): string {
+  const table: Table = new Map(shard[entity]?.map((record) => [record.id, record]));
+  return JSON.stringify({ [entity]: [...mergeTable(table, updates).values()] });
 }
 
 export async function clearCache(storage: KeyValueStorage, memberId: string): Promise<void> {
