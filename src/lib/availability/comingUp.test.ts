@@ -59,3 +59,10 @@ it("lists at most six events", () => {
 
   expect(listIds(overrides)).toHaveLength(6);
 });
+
+it("lists at most twenty expiring options", () => {
+  const option = { status: "option", optionExpiresAt: "2027-06-09T20:59:00Z" } as const;
+  const overrides = Array.from({ length: 21 }, (_, index) => ({ ...option, id: String(index) }));
+
+  expect(listIds(overrides)).toHaveLength(20);
+});

@@ -1,10 +1,17 @@
 import type { Booking } from "@/lib/api/types";
-import { getEffectiveStatus, getOptionRemainingMs, isOptionExpiring } from "@/lib/bookings/status";
+import {
+  getEffectiveStatus,
+  getOptionRemainingMs,
+  isOptionExpiring,
+  listOptions,
+} from "@/lib/bookings/status";
 import { getBusinessDate } from "@/lib/dates";
 import type { Tables } from "@/lib/sync/tables";
 
 import { getBookingsByDate, HALL_SESSIONS } from "./slots";
 
+// The Calendar does not virtualise this list. The Bookings screen has the rest.
+const MAX_OPTION_COUNT = 20;
 const MAX_EVENT_COUNT = 6;
 
 /**
@@ -16,25 +23,36 @@ export function listComingUp(
   hallId: string | null,
   now: number,
 ): Booking[] {
-  const upcomingBookings = listUpcomingBookings(bookings, now);
-  const getRemainingMs = (option: Booking): number => getOptionRemainingMs(option, now) ?? 0;
-  const expiringOptions = upcomingBookings
-    .filter((booking) => isOptionExpiring(booking, now))
-    .sort((first, second) => getRemainingMs(first) - getRemainingMs(second));
-  const nextEvents = upcomingBookings
-    .filter((booking) => hallId === null || booking.hallId === hallId)
-    .filter((booking) => !isOptionExpiring(booking, now));
-  return [...expiringOptions, ...nextEvents.slice(0, MAX_EVENT_COUNT)];
+  return [...listExpiringOptions(bookings, now), ...listNextEvents(bookings, hallId, now)];
 }
 
-function listUpcomingBookings(bookings: Tables["bookings"], now: number): Booking[] {
+function listExpiringOptions(bookings: Tables["bookings"], now: number): Booking[] {
+  const today = getBusinessDate(now);
+  const getRemainingMs = (option: Booking): number => getOptionRemainingMs(option, now) ?? 0;
+  return listOptions(bookings)
+    .filter((option) => option.date >= today && isOptionExpiring(option, now))
+    .sort((first, second) => getRemainingMs(first) - getRemainingMs(second))
+    .slice(0, MAX_OPTION_COUNT);
+}
+
+function listNextEvents(
+  bookings: Tables["bookings"],
+  hallId: string | null,
+  now: number,
+): Booking[] {
   const today = getBusinessDate(now);
   const bookingsByDate = getBookingsByDate(bookings);
-  return [...bookingsByDate.keys()]
-    .filter((date) => date >= today)
-    .sort()
-    .flatMap((date) => [...(bookingsByDate.get(date) ?? [])].sort(compareSessions))
-    .filter((booking) => getEffectiveStatus(booking, now) !== "cancelled");
+  const upcomingDates = [...bookingsByDate.keys()].filter((date) => date >= today).sort();
+  const events: Booking[] = [];
+  for (const date of upcomingDates) {
+    const dayEvents = (bookingsByDate.get(date) ?? [])
+      .filter((booking) => hallId === null || booking.hallId === hallId)
+      .filter((booking) => getEffectiveStatus(booking, now) !== "cancelled")
+      .filter((booking) => !isOptionExpiring(booking, now));
+    events.push(...dayEvents.sort(compareSessions));
+    if (events.length >= MAX_EVENT_COUNT) break;
+  }
+  return events.slice(0, MAX_EVENT_COUNT);
 }
 
 function compareSessions(first: Booking, second: Booking): number {

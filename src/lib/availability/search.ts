@@ -3,7 +3,13 @@ import { getBusinessDate, getLatestEventDate, getWeekday } from "@/lib/dates";
 import { type DateRange, listDates } from "@/lib/months";
 import type { Tables } from "@/lib/sync/tables";
 
-import { getSlotState, HALL_SESSIONS, type Slot, type SlotStatus } from "./slots";
+import {
+  buildDaySchedule,
+  HALL_SESSIONS,
+  resolveSlotState,
+  type Slot,
+  type SlotStatus,
+} from "./slots";
 
 export interface SlotFilter {
   /** 1 for Monday to 7 for Sunday. An empty list matches every day. */
@@ -42,16 +48,21 @@ export function searchAvailability(
 ): Availability {
   const { halls } = query;
   const sessions = query.session === "any" ? HALL_SESSIONS : [query.session];
-  const days = listMatchingDates(query, getBusinessDate(now)).map((date) => ({
-    date,
-    slotResults: sessions
-      .flatMap((session) => halls.map((hall) => ({ hallId: hall.id, date, session })))
-      .map((slot) => ({ slot, status: getSlotState(tables, slot, now).status })),
-  }));
-  const freeSlots = days
-    .flatMap((day) => day.slotResults)
-    .filter(({ status }) => status === "free")
-    .map(({ slot }) => slot);
+  const days: DayResult[] = [];
+  const freeSlots: Slot[] = [];
+  for (const date of listMatchingDates(query, getBusinessDate(now))) {
+    const schedule = buildDaySchedule(tables, date, now);
+    const slotResults: SlotResult[] = [];
+    for (const session of sessions) {
+      for (const hall of halls) {
+        const slot = { hallId: hall.id, date, session };
+        const { status } = resolveSlotState(schedule, slot);
+        slotResults.push({ slot, status });
+        if (status === "free") freeSlots.push(slot);
+      }
+    }
+    days.push({ date, slotResults });
+  }
   return { halls, days, freeSlots };
 }
 

@@ -1,7 +1,7 @@
 import type { Booking, Hall, HallSession } from "@/lib/api/types";
 import type { Tables } from "@/lib/sync/tables";
 
-import { getSlotState, HALL_SESSIONS, type SlotStatus } from "./slots";
+import { buildDaySchedule, HALL_SESSIONS, resolveSlotState, type SlotStatus } from "./slots";
 
 /** From the most to the least available: an option may still be released. */
 const STATUS_PRIORITY: readonly SlotStatus[] = ["free", "option", "booked", "closed"];
@@ -21,8 +21,9 @@ export function summarizeSessions(
   date: string,
   now: number,
 ): SessionSummary[] {
+  const schedule = buildDaySchedule(tables, date, now);
   return HALL_SESSIONS.map((session) => {
-    const states = halls.map(({ id }) => getSlotState(tables, { hallId: id, date, session }, now));
+    const states = halls.map(({ id }) => resolveSlotState(schedule, { hallId: id, date, session }));
     const statuses = states.map((state) => state.status);
     return {
       session,

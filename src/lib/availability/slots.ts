@@ -23,27 +23,41 @@ export const getBookingsByDate = memoizeByIdentity((bookings: Tables["bookings"]
   groupBy(bookings.values(), (booking) => booking.date),
 );
 
-/** The one rule for whether a slot can be booked. */
-export function getSlotState(tables: Tables, slot: Slot, now: number): SlotState {
-  const booking = findOccupyingBooking(tables, slot, now);
-  if (booking) return { status: booking.status === "option" ? "option" : "booked", booking };
-
-  const hall = tables.halls.get(slot.hallId);
-  if (!hall || hall.archived || !hall.sessions.includes(slot.session)) {
-    return { status: "notOffered" };
-  }
-  for (const closure of tables.hallClosures.values()) {
-    if (isSlotInClosure(slot, closure)) return { status: "closed", closure };
-  }
-  return { status: "free" };
+/** What decides the states of one date's slots. Build it once for all of them. */
+interface DaySchedule {
+  halls: Tables["halls"];
+  /** Without cancelled bookings. */
+  bookingsByHall: Map<string, Booking[]>;
+  closures: HallClosure[];
 }
 
-function findOccupyingBooking(tables: Tables, slot: Slot, now: number): Booking | undefined {
-  return getBookingsByDate(tables.bookings)
-    .get(slot.date)
-    ?.find(
-      (booking) => isSameSlot(booking, slot) && getEffectiveStatus(booking, now) !== "cancelled",
-    );
+export function buildDaySchedule(tables: Tables, date: string, now: number): DaySchedule {
+  const bookings = (getBookingsByDate(tables.bookings).get(date) ?? []).filter(
+    (booking) => getEffectiveStatus(booking, now) !== "cancelled",
+  );
+  return {
+    halls: tables.halls,
+    bookingsByHall: groupBy(bookings, (booking) => booking.hallId),
+    closures: [...tables.hallClosures.values()].filter(
+      ({ dateFrom, dateTo }) => dateFrom <= date && date <= dateTo,
+    ),
+  };
+}
+
+/** The one rule for whether a slot can be booked. `schedule` must be that of `slot.date`. */
+export function resolveSlotState(schedule: DaySchedule, slot: Slot): SlotState {
+  const { hallId, session } = slot;
+  const booking = schedule.bookingsByHall.get(hallId)?.find((other) => other.session === session);
+  if (booking) return { status: booking.status === "option" ? "option" : "booked", booking };
+
+  const hall = schedule.halls.get(hallId);
+  if (!hall || hall.archived || !hall.sessions.includes(session)) return { status: "notOffered" };
+  const closure = schedule.closures.find((other) => isSlotInClosure(slot, other));
+  return closure ? { status: "closed", closure } : { status: "free" };
+}
+
+export function getSlotState(tables: Tables, slot: Slot, now: number): SlotState {
+  return resolveSlotState(buildDaySchedule(tables, slot.date, now), slot);
 }
 
 export function isSlotInClosure(

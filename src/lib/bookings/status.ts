@@ -1,7 +1,14 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@/constants/time";
 import type { Booking, BookingStatus } from "@/lib/api/types";
+import { memoizeByIdentity } from "@/lib/collections";
+import type { Tables } from "@/lib/sync/tables";
 
 const EXPIRY_WARNING_MS = 48 * HOUR_MS;
+
+/** Includes expired options that the server has not cancelled yet. */
+export const listOptions = memoizeByIdentity((bookings: Tables["bookings"]) =>
+  [...bookings.values()].filter((booking) => booking.status === "option"),
+);
 
 /** Returns the time until an option expires, or null for any other booking. */
 export function getOptionRemainingMs(booking: Booking, now: number): number | null {

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from "@/constants/time";
 import type { Booking, Member } from "@/lib/api/types";
-import { getEffectiveStatus } from "@/lib/bookings/status";
+import { getEffectiveStatus, listOptions } from "@/lib/bookings/status";
 import { addDays, getBusinessDate, getStartOfDayMs } from "@/lib/dates";
 import { selectDues } from "@/lib/money/dues";
 import type { Tables } from "@/lib/sync/tables";
@@ -72,8 +72,8 @@ function listPaymentReminders(query: ReminderQuery, leadDays: number): Reminder[
 
 function listOptionReminders({ tables, now }: ReminderQuery, leadHours: number): Reminder[] {
   const reminders: Reminder[] = [];
-  for (const booking of tables.bookings.values()) {
-    if (booking.status !== "option" || booking.optionExpiresAt === null) continue;
+  for (const booking of listOptions(tables.bookings)) {
+    if (booking.optionExpiresAt === null) continue;
     const endsAt = Date.parse(booking.optionExpiresAt);
     if (endsAt <= now) continue;
     const id = `option/${booking.id}/${endsAt}`;
