@@ -2,7 +2,7 @@ import type { Business, Member } from "@/lib/api/types";
 import { isTrialExpired } from "@/lib/trial";
 
 import { useCredentials } from "./auth";
-import { useNow } from "./clock";
+import { useClock } from "./clock";
 import { useTable } from "./store";
 
 /** Every `can` flag is false while the business is read-only. */
@@ -33,7 +33,8 @@ export function useMember(): Member {
 
 export function usePermissions(): Permissions {
   const member = useMember();
-  const isReadOnly = isTrialExpired(useBusiness(), useNow());
+  const business = useBusiness();
+  const isReadOnly = useClock((now) => isTrialExpired(business, now));
   const isOwner = member.role === "owner";
   return {
     isOwner,

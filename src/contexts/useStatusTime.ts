@@ -1,6 +1,6 @@
 import { getStatusTime } from "@/lib/bookings/statusTime";
 
-import { useNow } from "./clock";
+import { useClock } from "./clock";
 import { useTable } from "./store";
 
 /**
@@ -8,5 +8,6 @@ import { useTable } from "./store";
  * It changes at midnight and when an option expires, not at every tick of the clock.
  */
 export function useStatusTime(): number {
-  return getStatusTime(useTable("bookings"), useNow());
+  const bookings = useTable("bookings");
+  return useClock((now) => getStatusTime(bookings, now));
 }

@@ -1,5 +1,5 @@
-import { useNow } from "@/contexts/clock";
 import { useTables } from "@/contexts/store";
+import { useStatusTime } from "@/contexts/useStatusTime";
 import {
   type Availability,
   type AvailabilityQuery,
@@ -7,5 +7,5 @@ import {
 } from "@/lib/availability/search";
 
 export function useAvailability(query: AvailabilityQuery): Availability {
-  return searchAvailability(useTables(), query, useNow());
+  return searchAvailability(useTables(), query, useStatusTime());
 }

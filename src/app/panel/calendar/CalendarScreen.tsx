@@ -1,5 +1,5 @@
 import CalendarSearch from "lucide-react-native/icons/calendar-search";
-import type { ReactNode } from "react";
+import { type ReactNode, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
 import { usePanelNavigation } from "@/app/navigation/routes";
@@ -28,6 +28,10 @@ export function CalendarScreen(): ReactNode {
   const activeHalls = listActiveHalls(useTable("halls"));
   const { month, hallId, halls, setMonth, setHallId } = useCalendarSelection(activeHalls);
   const hasHalls = activeHalls.length > 0;
+  const openDay = useCallback(
+    (date: string) => navigation.navigate("Day", { date, hallId }),
+    [navigation, hallId],
+  );
 
   return (
     <DrawerScreen
@@ -48,12 +52,7 @@ export function CalendarScreen(): ReactNode {
       <ScreenScroll refreshControl={<SyncRefreshControl />}>
         {hasHalls ? (
           <>
-            <MonthCard
-              month={month}
-              halls={halls}
-              onMonthChange={setMonth}
-              onDayPress={(date) => navigation.navigate("Day", { date, hallId })}
-            />
+            <MonthCard month={month} halls={halls} onMonthChange={setMonth} onDayPress={openDay} />
             <CalendarReminders />
             <ComingUp hallId={hallId} />
           </>

@@ -1,7 +1,9 @@
-import { useNow, useToday } from "@/contexts/clock";
+import { useToday } from "@/contexts/clock";
 import { useTable } from "@/contexts/store";
+import { useStatusTime } from "@/contexts/useStatusTime";
 import { type ClientBookings, getClientBookings } from "@/lib/clients/clientBookings";
 
 export function useClientBookings(clientId: string): ClientBookings {
-  return getClientBookings(useTable("bookings"), clientId, { now: useNow(), today: useToday() });
+  const now = useStatusTime();
+  return getClientBookings(useTable("bookings"), clientId, { now, today: useToday() });
 }

@@ -1,7 +1,7 @@
-import { useNow } from "@/contexts/clock";
+import { useClock } from "@/contexts/clock";
 import type { Booking } from "@/lib/api/types";
 import { getEffectiveStatus } from "@/lib/bookings/status";
 
 export function useIsCancelled(booking: Booking): boolean {
-  return getEffectiveStatus(booking, useNow()) === "cancelled";
+  return useClock((now) => getEffectiveStatus(booking, now)) === "cancelled";
 }

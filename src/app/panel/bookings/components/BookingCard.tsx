@@ -9,7 +9,7 @@ import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { Column, Row } from "@/components/layout";
 import { type ColorName, spacing } from "@/constants/theme";
-import { useNow } from "@/contexts/clock";
+import { useClock } from "@/contexts/clock";
 import { useTable } from "@/contexts/store";
 import { useSyncState } from "@/contexts/syncStates";
 import { useFormatters } from "@/contexts/useFormatters";
@@ -49,7 +49,7 @@ export function BookingCard({
   const { t } = useTranslation();
   const navigation = usePanelNavigation();
   const { formatDate } = useFormatters();
-  const status = getEffectiveStatus(booking, useNow());
+  const status = useClock((now) => getEffectiveStatus(booking, now));
   const clientName = useClientName(booking.clientId);
   const isSynced = useSyncState(booking.id) === undefined;
   const halls = useTable("halls");

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -21,7 +21,8 @@ export const MAX_GRID_FONT_SCALE = 1.25;
 interface DayCellProps {
   day: CalendarDay;
   hasCounts: boolean;
-  onPress: () => void;
+  /** Must keep its identity, or every cell renders again. */
+  onPress: (date: string) => void;
 }
 
 function getNumberColor({ date, holidayName }: CalendarDay, today: string): ColorName {
@@ -30,7 +31,12 @@ function getNumberColor({ date, holidayName }: CalendarDay, today: string): Colo
   return date < today ? "secondaryText" : "text";
 }
 
-export function DayCell({ day, hasCounts, onPress }: DayCellProps): ReactNode {
+/** Each clock tick and each step of a save rebuilds all days, and changes few of them. */
+function arePropsEqual(previous: DayCellProps, next: DayCellProps): boolean {
+  return previous.onPress === next.onPress && JSON.stringify(previous) === JSON.stringify(next);
+}
+
+export const DayCell = memo(function DayCell({ day, hasCounts, onPress }: DayCellProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const today = useToday();
@@ -47,7 +53,7 @@ export function DayCell({ day, hasCounts, onPress }: DayCellProps): ReactNode {
   return (
     <Touchable
       aria-label={labelParts.filter(Boolean).join(", ")}
-      onPress={onPress}
+      onPress={() => onPress(date)}
       style={styles.cell}
     >
       <View
@@ -75,7 +81,7 @@ export function DayCell({ day, hasCounts, onPress }: DayCellProps): ReactNode {
       ))}
     </Touchable>
   );
-}
+}, arePropsEqual);
 
 const useStyles = createStylesHook((colors) => ({
   cell: { minHeight: 54, alignItems: "center", justifyContent: "center", gap: 2, padding: 2 },

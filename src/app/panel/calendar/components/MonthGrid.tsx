@@ -47,7 +47,7 @@ export function MonthGrid({ month, days, hasCounts, onDayPress }: MonthGridProps
         const day = daysByDate.get(date);
         return (
           <View key={columnIndex} style={styles.column}>
-            {day && <DayCell day={day} hasCounts={hasCounts} onPress={() => onDayPress(date)} />}
+            {day && <DayCell day={day} hasCounts={hasCounts} onPress={onDayPress} />}
           </View>
         );
       })}
