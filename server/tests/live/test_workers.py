@@ -1,19 +1,15 @@
 """Two uvicorn processes on one database. Each has its own port, so a test can choose one."""
 
-import json
-from contextlib import contextmanager
-
-import httpx2
 import pytest
 from sqlalchemy import delete, text
 from websockets.exceptions import ConnectionClosed
-from websockets.sync.client import connect
 
 from telli.auth.models import AuthSession
 from telli.clock import get_system_time
 from tests.support.jobs import load_business
 from tests.support.records import create_hall
-from tests.support.server_process import WAIT_TIMEOUT_SECONDS, run_server, wait_until
+from tests.support.revision_sockets import open_socket, receive_message
+from tests.support.server_process import run_server, wait_until
 
 WORKER_CONNECTIONS = (
     "pg_stat_activity WHERE datname = current_database() AND application_name = 'test_worker'"
@@ -45,9 +41,7 @@ def wait_for_listeners(engine, workers):
 @pytest.fixture
 def api_client(workers, owner_client):
     """Sends the owner's requests to the first worker."""
-    with httpx2.Client(
-        base_url=workers[0].base_url, headers=owner_client.headers, timeout=WAIT_TIMEOUT_SECONDS
-    ) as api_client:
+    with workers[0].create_api_client(owner_client.token) as api_client:
         yield api_client
 
 
@@ -56,18 +50,6 @@ def websocket(workers, owner_client):
     """The owner's socket on the second worker, after its first revision."""
     with open_socket(workers[1], owner_client.token) as websocket:
         yield websocket
-
-
-@contextmanager
-def open_socket(worker, token):
-    with connect(worker.websocket_url, proxy=None) as websocket:
-        websocket.send(json.dumps({"token": token}))
-        receive_message(websocket)
-        yield websocket
-
-
-def receive_message(websocket):
-    return json.loads(websocket.recv(WAIT_TIMEOUT_SECONDS))
 
 
 def receive_close_code(websocket):

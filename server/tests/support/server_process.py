@@ -9,6 +9,8 @@ from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
 
+import httpx2
+
 WAIT_TIMEOUT_SECONDS = 90
 POLL_INTERVAL_SECONDS = 0.05
 
@@ -26,6 +28,10 @@ class ServerProcess:
     @property
     def websocket_url(self):
         return f"ws://127.0.0.1:{self.port}/ws/revisions"
+
+    def create_api_client(self, token):
+        headers = {"Authorization": f"Bearer {token}"}
+        return httpx2.Client(base_url=self.base_url, headers=headers, timeout=WAIT_TIMEOUT_SECONDS)
 
     def read_log(self):
         return self.log_path.read_text()
