@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { readStoredValue } from "@/lib/preferences";
+import { getSettingKey } from "@/lib/sync/memberStorage";
 import type { KeyValueStorage } from "@/services/types";
 
 const entrySchema = z.object({ id: z.string(), triggerAt: z.number(), endsAt: z.number() });
@@ -22,7 +23,7 @@ export const EMPTY_HISTORY: ReminderHistory = {
   pushEndedAt: 0,
 };
 
-const getHistoryKey = (memberId: string): string => `${memberId}/settings/reminderHistory`;
+const getHistoryKey = (memberId: string): string => getSettingKey(memberId, "reminderHistory");
 
 export async function readHistory(
   storage: KeyValueStorage,

@@ -13,12 +13,17 @@ export function findChangeToCorrect(
   changeId: string | undefined,
 ): PendingChange | undefined {
   const rejectedChange = queue.find((change) => change.id === changeId);
-  if (!rejectedChange?.payload || rejectedChange.entity === "payments") return rejectedChange;
-  const laterFields = listDependents(queue, (change) => change === rejectedChange)
-    .filter((change) => isSameRecord(change, rejectedChange))
-    .flatMap(listFields)
-    .filter(([name]) => !STATUS_FIELDS.includes(name));
-  return replaceFields(rejectedChange, [...listFields(rejectedChange), ...laterFields]);
+  if (!rejectedChange) return undefined;
+  // A deletion has no fields, and a payment is voided but never edited.
+  if (rejectedChange.op === "delete" || rejectedChange.entity === "payments") return rejectedChange;
+
+  const payload = { ...rejectedChange.payload };
+  for (const dependent of listDependents(queue, (change) => change === rejectedChange)) {
+    if (isSameRecord(dependent, rejectedChange)) {
+      Object.assign(payload, omitFields(dependent, STATUS_FIELDS));
+    }
+  }
+  return replacePayload(rejectedChange, payload);
 }
 
 /**
@@ -30,48 +35,53 @@ export function correctChange(queue: Queue, changeId: string, corrections: Queue
   const rejectedChange = findRejectedChange(queue, changeId);
   if (!rejectedChange) return [...queue, ...corrections];
 
+  const replacement = corrections.find((change) => isSameRecord(change, rejectedChange));
+  const supersededFields = replacement ? listSupersededFields(rejectedChange, replacement) : [];
+  const dependentsIndex = replacement ? corrections.indexOf(replacement) + 1 : 0;
   const dependents = listDependents(queue, (change) => change === rejectedChange);
-  const replacementIndex = corrections.findIndex((change) => isSameRecord(change, rejectedChange));
-  const replacedNames = listReplacedFieldNames(rejectedChange, corrections[replacementIndex]);
-  const remainingDependents = dependents
+  const keptDependents = dependents
     .map((change) =>
-      isSameRecord(change, rejectedChange) ? omitFields(change, replacedNames) : change,
+      isSameRecord(change, rejectedChange) ? removeFromEdit(change, supersededFields) : change,
     )
     .filter((change) => !isEmptyUpdate(change));
   return [
     ...queue.filter((change) => change !== rejectedChange && !dependents.includes(change)),
-    ...corrections.slice(0, replacementIndex + 1),
-    ...remainingDependents,
-    ...corrections.slice(replacementIndex + 1),
+    ...corrections.slice(0, dependentsIndex),
+    ...keptDependents,
+    ...corrections.slice(dependentsIndex),
   ];
 }
 
-/** Lists the fields that a later edit must not set, because it would undo `replacement`. */
-function listReplacedFieldNames(rejectedChange: Change, replacement: Change | undefined): string[] {
-  const fields = replacement?.payload ?? {};
-  const correctedFields = pickChangedFields<object>(rejectedChange.payload ?? {}, fields);
-  if ("status" in correctedFields) return [...Object.keys(fields), ...STATUS_FIELDS];
-  return Object.keys(fields).filter(
-    (name) => name in correctedFields || !STATUS_FIELDS.includes(name),
+/**
+ * Lists the fields that a later edit must not set, because it would undo `replacement`. The form did
+ * not show later status changes, so those stay unless the user corrected the same field.
+ */
+function listSupersededFields(rejectedChange: Change, replacement: Change): string[] {
+  const formFields = Object.keys(omitFields(replacement, STATUS_FIELDS));
+  const correctedFields = Object.keys(
+    pickChangedFields<object>(rejectedChange.payload ?? {}, replacement.payload ?? {}),
   );
+  const isStatusCorrected = correctedFields.includes("status");
+  return [...formFields, ...(isStatusCorrected ? STATUS_FIELDS : correctedFields)];
 }
 
 /** Keeps the change's id, which is safe because a change that waits for another was never sent. */
-function omitFields(change: PendingChange, omittedNames: string[]): PendingChange {
+function removeFromEdit(change: PendingChange, fieldNames: string[]): PendingChange {
   if (change.op !== "update") return change;
-  const fields = listFields(change).filter(([name]) => !omittedNames.includes(name));
-  const hasTransition = fields.some(([name]) => name === "status" || name === "optionExpiresAt");
-  const keptFields = fields.filter(([name]) => hasTransition || name !== "previousStatus");
-  return replaceFields(change, keptFields);
+  const payload = omitFields(change, fieldNames);
+  const hasTransition = "status" in payload || "optionExpiresAt" in payload;
+  if (!hasTransition) delete payload.previousStatus;
+  return replacePayload(change, payload);
 }
 
-function listFields(change: Change): [string, unknown][] {
-  return Object.entries(change.payload ?? {});
+function omitFields({ payload }: Change, fieldNames: string[]): Record<string, unknown> {
+  const fields = Object.entries(payload ?? {});
+  return Object.fromEntries(fields.filter(([name]) => !fieldNames.includes(name)));
 }
 
-function replaceFields<QueuedChange extends PendingChange>(
+function replacePayload<QueuedChange extends PendingChange>(
   change: QueuedChange,
-  fields: [string, unknown][],
+  payload: object,
 ): QueuedChange {
-  return { ...change, payload: Object.fromEntries(fields) };
+  return { ...change, payload };
 }

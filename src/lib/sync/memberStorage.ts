@@ -5,6 +5,10 @@ export function getMemberPrefix(memberId: string): string {
   return `${memberId}/`;
 }
 
+export function getSettingKey(memberId: string, settingName: string): string {
+  return `${getMemberPrefix(memberId)}settings/${settingName}`;
+}
+
 export async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {
   return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }

@@ -11,6 +11,7 @@ import {
   shareSettingsSchema,
 } from "@/lib/availability/shareSettings";
 import { readStoredValue } from "@/lib/preferences";
+import { getSettingKey } from "@/lib/sync/memberStorage";
 
 interface StoredShareSettings {
   /** Null until the device's storage has been read. */
@@ -23,7 +24,7 @@ export function useShareSettings(calendarHallId: string | null): StoredShareSett
   const { storage } = useServices();
   const { showError } = useToast();
   const today = useToday();
-  const storageKey = `${useMember().id}/settings/shareFreeDays`;
+  const storageKey = getSettingKey(useMember().id, "shareFreeDays");
   const [settings, setSettings] = useState<ShareSettings | null>(null);
 
   useEffect(() => {

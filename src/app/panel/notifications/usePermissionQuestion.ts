@@ -6,6 +6,7 @@ import { useConfirm } from "@/components/sheets/useConfirm";
 import { useMember } from "@/contexts/membership";
 import { useServices } from "@/contexts/services";
 import { useSyncEngine } from "@/contexts/store";
+import { getSettingKey } from "@/lib/sync/memberStorage";
 
 import { useNotificationPermission } from "./useNotificationPermission";
 
@@ -35,7 +36,7 @@ export function usePermissionQuestion(): void {
   const shouldAsk = hasSavedBooking && isFocused && permission === "undetermined";
 
   const askQuestionOnce = useEffectEvent(async () => {
-    const storageKey = `${member.id}/settings/hasAskedForPermission`;
+    const storageKey = getSettingKey(member.id, "hasAskedForPermission");
     if ((await storage.getItem(storageKey)) !== null) return;
     await storage.setItem(storageKey, "true");
 
