@@ -9,7 +9,10 @@ const MAX_SCHEDULED_COUNT = 60;
 // A nearer trigger could pass while the schedule is being written, and would then never fire.
 const MIN_SCHEDULING_DELAY_MS = MINUTE_MS;
 
-/** "disabled": the server has no relay. "failed": the device got no token or could not send it. */
+/**
+ * "disabled": the server has no relay. "pending": an attempt is running or waits for a connection.
+ * "failed": the device got no token or could not send it.
+ */
 export type PushRegistration = "disabled" | "pending" | "registered" | "failed";
 
 export interface PlanInput {

@@ -29,13 +29,21 @@ export function usePushRegistration(): PushRegistration {
   const { notifications } = useServices();
   const { apiClient } = useSyncEngine();
   const credentials = useCredentials();
-  const isOnline = useSyncStatus((status) => status.isOnline);
+  const isServerReachable = useSyncStatus((status) => status.isOnline && !status.pullFailure);
   const [registration, setRegistration] = useState<PushRegistration>("pending");
 
   useEffect(() => {
-    if (!credentials.isPushEnabled) return;
-    void registerPushToken(notifications, apiClient).then(setRegistration);
-  }, [notifications, apiClient, credentials, isOnline]);
+    if (!credentials.isPushEnabled || !isServerReachable) return;
+    let isCurrentAttempt = true;
+    void registerPushToken(notifications, apiClient).then((result) => {
+      if (isCurrentAttempt) setRegistration(result);
+    });
+    return () => {
+      isCurrentAttempt = false;
+      // The next attempt may succeed, and the server would then repeat a reminder shown meanwhile.
+      setRegistration("pending");
+    };
+  }, [notifications, apiClient, credentials, isServerReachable]);
 
   return credentials.isPushEnabled ? registration : "disabled";
 }

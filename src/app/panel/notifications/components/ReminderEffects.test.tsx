@@ -2,7 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 
 import type { SyncEngine } from "@/lib/sync/SyncEngine";
 import type { Change } from "@/lib/sync/changes";
-import type { NotificationData } from "@/services/types";
+import type { NotificationData, PushToken } from "@/services/types";
 import { createFakeServices } from "@test/createFakeServices";
 import { pressButton } from "@test/interactions";
 import {
@@ -126,6 +126,33 @@ describe("account", () => {
       route: "PATCH /me",
       body: { language: "tr" },
     });
+  });
+});
+
+describe("a due option and a first push registration that waits for a connection", () => {
+  async function reconnectWithToken(pushToken: PushToken | null) {
+    const services = createFakeServices({
+      isOnline: false,
+      responses: { "PUT /me/push-token": {} },
+    });
+    services.notifications.getPushToken.mockResolvedValue(pushToken);
+    const credentials = { isPushEnabled: true };
+    await renderEffects({ services, credentials, records: { bookings: [DUE_OPTION] } });
+    act(() => services.network.setOnline(true));
+    await waitForRebuild();
+    return services.notifications;
+  }
+
+  it("leaves the reminder to the server when the registration succeeds", async () => {
+    const { presentNow } = await reconnectWithToken(PUSH_TOKEN);
+
+    expect(presentNow).not.toHaveBeenCalled();
+  });
+
+  it("shows the reminder when the device gets no token", async () => {
+    const { presentNow } = await reconnectWithToken(null);
+
+    expect(presentNow).toHaveBeenCalledTimes(1);
   });
 });
 
