@@ -23,7 +23,8 @@ export const auth = {
     startTrial: "Start your {{days}}-day trial",
     haveInvite: "I have an invite code",
     revokedTitle: "This phone was signed out",
-    revokedMessage: "Sign in again to continue. Any unsent changes are kept.",
+    revokedMessage:
+      "Sign in again. If you’re still on the team, any waiting changes are then sent.",
   },
   signUp: {
     title: "Create your account",
@@ -41,6 +42,8 @@ export const auth = {
     resend: "Send a new code",
     resendIn: "New code in {{seconds}} s",
     resent: "Code sent. Use the newest e-mail.",
+    existingAccount:
+      "If this address already has an account, you’re signed in to it and its password stays as it is.",
     changeAddress: "Change address",
     errors: {
       incomplete: "Enter all six digits.",

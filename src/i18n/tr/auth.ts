@@ -25,7 +25,7 @@ export const auth: typeof english = {
     startTrial: "{{days}} gün ücretsiz deneyin",
     haveInvite: "Katılım kodum var",
     revokedTitle: "Bu telefondaki oturum kapatıldı",
-    revokedMessage: "Yeniden giriş yapın. Gönderilmemiş değişiklikleriniz saklanıyor.",
+    revokedMessage: "Yeniden giriş yapın. Hâlâ ekipteyseniz bekleyen değişiklikleriniz gönderilir.",
   },
   signUp: {
     title: "Hesabınızı oluşturun",
@@ -43,6 +43,8 @@ export const auth: typeof english = {
     resend: "Yeni kod gönder",
     resendIn: "Yeni kod: {{seconds}} sn",
     resent: "Kod gönderildi. En son e-postayı kullanın.",
+    existingAccount:
+      "Bu adresin zaten hesabı varsa o hesaba girersiniz ve eski şifreniz geçerli kalır.",
     changeAddress: "Adresi değiştir",
     errors: {
       incomplete: "Altı hanenin tamamını girin.",

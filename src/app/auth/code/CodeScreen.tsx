@@ -40,6 +40,7 @@ export function CodeScreen({ route, navigation }: AuthScreenProps<"Code">): Reac
     reValidateMode: "onSubmit",
   });
   const { field, fieldState } = useController({ control: form.control, name: "code" });
+  const hasNewPassword = "password" in codeRequest && Boolean(codeRequest.password);
 
   function showRefusal(message: string): void {
     haptics.playError();
@@ -80,6 +81,11 @@ export function CodeScreen({ route, navigation }: AuthScreenProps<"Code">): Reac
     >
       <CodeField value={field.value} onChange={changeCode} error={fieldState.error?.message} />
       <SubmitButton label={t("auth.continue")} request={verifyRequest} />
+      {hasNewPassword && (
+        <AppText variant="caption" color="secondaryText">
+          {t("auth.code.existingAccount")}
+        </AppText>
+      )}
       <ErrorBanner error={resendRequest.error} />
       <Row justify="space-between" gap={0} canWrap>
         <ResendCodeButton key={challengeId} request={resendRequest} />

@@ -47,3 +47,9 @@ it("keeps the form when the user returns to change the address", async () => {
 
   expect(screen.getByLabelText("Full name")).toHaveDisplayValue(SIGN_UP.name);
 });
+
+it("says that an existing account keeps its password", async () => {
+  await submitSignUp("correct horse");
+
+  expect(screen.getByText(/its password stays as it is/)).toBeOnTheScreen();
+});
