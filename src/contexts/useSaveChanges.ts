@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import type { Change } from "@/lib/sync/changes";
+import { QueueFullError } from "@/lib/sync/queueStorage";
 
 import { useSyncEngine } from "./store";
 import { useToast } from "./toast";
@@ -23,8 +24,8 @@ export function useSaveChanges(): SaveChanges {
     try {
       if (rejectedChangeId) await syncEngine.correctChange(rejectedChangeId, changes);
       else await syncEngine.enqueueChanges(changes);
-    } catch {
-      showError(t("errors.storageFailed"));
+    } catch (error) {
+      showError(t(error instanceof QueueFullError ? "sync.queueFull" : "errors.storageFailed"));
       return false;
     }
     if (successMessage) showSuccess(successMessage);

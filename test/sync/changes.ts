@@ -61,6 +61,15 @@ export function buildPaymentVoid(recordId: string): Change {
   return { entity: "payments", op: "update", recordId, payload: { reason: "Mistyped" } };
 }
 
+export function buildReadReceipt(): Change {
+  return {
+    entity: "notifications",
+    op: "update",
+    recordId: randomUUID(),
+    payload: { isRead: true },
+  };
+}
+
 export function buildRejectedChange(change: Change, lastError = SLOT_CONFLICT): PendingChange {
   return buildPendingChange(change, { status: "rejected", attempts: 1, lastError });
 }

@@ -1,5 +1,6 @@
 export const sync = {
   badge: { pending: "Pending", failed: "Not sent" },
+  queueFull: "Too many changes are waiting. Connect so that they are sent, then save again.",
   condition: {
     storageFailed: "This phone’s storage isn’t saving",
     rejected_one: "{{count}} change needs your attention",
@@ -42,6 +43,7 @@ export const sync = {
     title: "Discard this change?",
     message: "It is removed from this phone and never sent. This can’t be undone.",
     orphans: "Discarded with it",
+    keptDependents: "Sent without it",
     paymentWarning: "Money that has changed hands will have no record.",
     confirm_one: "Discard change",
     confirm_other: "Discard {{count}} changes",

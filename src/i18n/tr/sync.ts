@@ -2,6 +2,7 @@ import type { sync as english } from "../en/sync";
 
 export const sync: typeof english = {
   badge: { pending: "Bekliyor", failed: "Gönderilemedi" },
+  queueFull: "Çok fazla değişiklik bekliyor. İnternete bağlanıp gönderin, sonra yeniden kaydedin.",
   condition: {
     storageFailed: "Telefonun hafızasına kaydedilemiyor",
     rejected_one: "{{count}} değişiklik kararınızı bekliyor",
@@ -44,6 +45,7 @@ export const sync: typeof english = {
     title: "Bu değişiklik silinsin mi?",
     message: "Telefondan silinir ve gönderilmez. Bu işlem geri alınamaz.",
     orphans: "Birlikte silinecekler",
+    keptDependents: "Yine de gönderilecekler",
     paymentWarning: "Alınan veya iade edilen paranın kaydı kalmayacak.",
     confirm_one: "Değişikliği sil",
     confirm_other: "{{count}} değişikliği sil",

@@ -1,9 +1,17 @@
 import { buildErrorResponse } from "@test/FakeServer";
 import { buildPendingChange, MEMBER_ID } from "@test/records";
-import { buildBookingCreate, buildBookingUpdate, buildMoneyUpdate } from "@test/sync/changes";
+import {
+  buildBookingCreate,
+  buildBookingUpdate,
+  buildMoneyUpdate,
+  buildRejectedChange,
+} from "@test/sync/changes";
 import { EMPTY_SYNC_PAGE, startEngineWithFakes } from "@test/sync/startEngineWithFakes";
 
 const queue = [buildPendingChange(buildBookingCreate())];
+const OVERSIZED_EDITS = Array.from({ length: 250 }, () =>
+  buildBookingUpdate({ notes: "ğ".repeat(4_000) }),
+);
 const startOffline = () => startEngineWithFakes({ queue, isOnline: false });
 const buildUnauthenticatedResponse = () => buildErrorResponse(401, "unauthenticated");
 
@@ -28,10 +36,8 @@ describe("enqueueChanges", () => {
 
   it("refuses changes that would make the queue too large for Android to read", async () => {
     const { engine, getQueue } = await startOffline();
-    const edit = buildBookingUpdate({ notes: "ğ".repeat(4_000) });
-    const edits = Array.from({ length: 250 }, () => edit);
 
-    await expect(engine.enqueueChanges(edits)).rejects.toThrow("byteCount");
+    await expect(engine.enqueueChanges(OVERSIZED_EDITS)).rejects.toThrow("byteCount");
     expect(getQueue()).toEqual(queue);
   });
 
@@ -44,6 +50,15 @@ describe("enqueueChanges", () => {
 
     expect(getQueue()).toMatchObject([{ createdAt: "2027-07-05T10:00:00.000Z" }]);
   });
+});
+
+it("refuses a correction that would make the queue too large", async () => {
+  const rejectedChange = buildRejectedChange(buildBookingCreate());
+  const { engine } = await startEngineWithFakes({ queue: [rejectedChange] });
+
+  await expect(engine.correctChange(rejectedChange.id, OVERSIZED_EDITS)).rejects.toThrow(
+    "byteCount",
+  );
 });
 
 describe("signOut", () => {

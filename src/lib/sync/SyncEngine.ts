@@ -7,7 +7,7 @@ import { SyncLoop } from "./SyncLoop";
 import { type Change, isEmptyUpdate } from "./changes";
 import { correctChange } from "./corrections";
 import { createPendingChange, discardChange, type Queue, retryChange } from "./queue";
-import { checkQueueSize } from "./queueStorage";
+import { checkQueueGrowth } from "./queueStorage";
 import { subscribeToRevisions } from "./revisionSocket";
 
 interface SyncEngineOptions {
@@ -67,11 +67,7 @@ export class SyncEngine {
 
   /** Stores `changes` in one write, or rejects and stores none. Empty updates are left out. */
   enqueueChanges(changes: readonly Change[]): Promise<void> {
-    return this.updateQueue((queue) => {
-      const extendedQueue = [...queue, ...this.createPendingChanges(changes)];
-      checkQueueSize(extendedQueue);
-      return extendedQueue;
-    });
+    return this.updateQueue((queue) => [...queue, ...this.createPendingChanges(changes)]);
   }
 
   correctChange(changeId: string, corrections: readonly Change[]): Promise<void> {
@@ -125,7 +121,11 @@ export class SyncEngine {
   }
 
   private async updateQueue(transition: (queue: Queue) => Queue): Promise<void> {
-    await this.localStore.updateQueue(transition);
+    await this.localStore.updateQueue((previousQueue) => {
+      const queue = transition(previousQueue);
+      checkQueueGrowth(previousQueue, queue);
+      return queue;
+    });
     void this.syncLoop.requestSync();
   }
 }

@@ -103,3 +103,11 @@ it("reports a storage failure until a retry succeeds", async () => {
   await jest.advanceTimersByTimeAsync(SECOND_MS);
   expect(engine.syncLoop.status.getState().hasStorageFailed).toBe(false);
 });
+
+it("starts the progress of a later sync at 0", async () => {
+  const { engine, startHeldRequest } = await startEngineWithFakes();
+
+  await startHeldRequest();
+
+  expect(engine.syncLoop.status.getState()).toMatchObject({ isSyncing: true, pullProgress: 0 });
+});

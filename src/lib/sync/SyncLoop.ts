@@ -72,7 +72,7 @@ export class SyncLoop {
 
   private async runRequestedPasses(): Promise<void> {
     clearTimeout(this.retryTimer);
-    this.status.setState({ isSyncing: true });
+    this.status.setState({ isSyncing: true, pullProgress: 0 });
     while (this.isPassRequested && this.canSync()) {
       this.isPassRequested = false;
       const isSuccessful = await this.runPass();

@@ -6,6 +6,7 @@ import {
   buildFlaggedChange,
   buildMoneyUpdate,
   buildPaymentCreate,
+  buildReadReceipt,
   buildRejectedChange,
 } from "@test/sync/changes";
 
@@ -110,6 +111,18 @@ describe("removeSyncedChanges", () => {
 
   it("removes an acknowledged change", () => {
     expect(removeSyncedChanges([{ ...edit, status: "acknowledged" }], serverTables)).toEqual([]);
+  });
+
+  it("removes a rejected read receipt", () => {
+    expect(removeSyncedChanges([buildRejectedChange(buildReadReceipt())], serverTables)).toEqual(
+      [],
+    );
+  });
+
+  it("keeps an unsent read receipt", () => {
+    const queue = [buildPendingChange(buildReadReceipt())];
+
+    expect(removeSyncedChanges(queue, serverTables)).toEqual(queue);
   });
 
   it("removes a create whose record has arrived, but not its edit", () => {

@@ -62,9 +62,14 @@ export function recordFailure(queue: Queue, change: PendingChange, failure: Requ
   });
 }
 
-/** Lists the changes that the server has not accepted. */
+/** The app queues these by itself, so the user is neither shown nor asked about them. */
+function isReadReceipt(change: Change): boolean {
+  return change.entity === "notifications";
+}
+
+/** Lists the changes that the user has saved and the server has not accepted. */
 export function listUnsentChanges(queue: Queue): Queue {
-  return queue.filter((change) => change.status !== "acknowledged");
+  return queue.filter((change) => change.status !== "acknowledged" && !isReadReceipt(change));
 }
 
 /** Lists the unsent changes that have not failed and do not wait for a failed one. */
@@ -92,10 +97,15 @@ export function discardChange(queue: Queue, changeId: string): Queue {
   return queue.filter((change) => change.id !== changeId && !orphans.includes(change));
 }
 
+function isSynced(change: PendingChange, serverTables: Tables): boolean {
+  if (change.status === "acknowledged") return true;
+  // The server rejects a read receipt only if it has deleted the notification.
+  if (isReadReceipt(change)) return change.status === "rejected";
+  return change.op === "create" && serverTables[change.entity].has(change.recordId);
+}
+
 /** Removes the changes whose result is in `serverTables`, after a pull. */
 export function removeSyncedChanges(queue: Queue, serverTables: Tables): Queue {
-  const remainingChanges = listUnsentChanges(queue).filter(
-    ({ op, entity, recordId }) => op !== "create" || !serverTables[entity].has(recordId),
-  );
+  const remainingChanges = queue.filter((change) => !isSynced(change, serverTables));
   return remainingChanges.length === queue.length ? queue : remainingChanges;
 }

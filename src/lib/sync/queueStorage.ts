@@ -14,6 +14,8 @@ interface StoredQueue {
   changes: Queue;
 }
 
+export class QueueFullError extends Error {}
+
 export function getQueueKey(memberId: string): string {
   return `${getMemberPrefix(memberId)}queue`;
 }
@@ -33,10 +35,15 @@ export async function readQueue(storage: KeyValueStorage, memberId: string): Pro
   return storedQueue.changes;
 }
 
-export function checkQueueSize(queue: Queue): void {
-  const byteCount = new TextEncoder().encode(JSON.stringify(queue)).length;
-  if (byteCount > MAX_QUEUE_BYTES) {
-    throw new Error(`the queue's byteCount=${byteCount} exceeds ${MAX_QUEUE_BYTES}`);
+function countBytes(queue: Queue): number {
+  return new TextEncoder().encode(JSON.stringify(queue)).length;
+}
+
+/** A queue that is over the limit may still shrink. */
+export function checkQueueGrowth(previousQueue: Queue, queue: Queue): void {
+  const byteCount = countBytes(queue);
+  if (byteCount > MAX_QUEUE_BYTES && byteCount > countBytes(previousQueue)) {
+    throw new QueueFullError(`the queue's byteCount=${byteCount} exceeds ${MAX_QUEUE_BYTES}`);
   }
 }
 

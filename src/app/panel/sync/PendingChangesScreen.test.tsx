@@ -9,6 +9,7 @@ import {
   buildBookingCreate,
   buildBookingUpdate,
   buildFlaggedChange,
+  buildMoneyUpdate,
   buildPaymentCreate,
   buildRejectedChange,
 } from "@test/sync/changes";
@@ -141,6 +142,17 @@ describe("discarding a booking that has a deposit", () => {
     expect(screen.getByText(/^Couldn’t save on this phone/)).toBeOnTheScreen();
     expect(getQueue()).toEqual(queue);
   });
+});
+
+it("says that the deposit behind a discarded total is still sent", async () => {
+  const total = buildRejectedChange(buildMoneyUpdate());
+  await renderScreen(PendingChangesScreen, {
+    queue: [total, buildPendingChange(buildPaymentCreate())],
+  });
+
+  await pressButton("Discard");
+
+  expect(screen.getByRole("heading", { name: "Sent without it" })).toBeOnTheScreen();
 });
 
 it("offers neither a correction nor a retry while the business is read-only", async () => {

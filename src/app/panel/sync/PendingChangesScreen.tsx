@@ -15,7 +15,12 @@ import { EmptyState } from "@/components/states";
 import { usePermissions } from "@/contexts/membership";
 import { useLocalState, useSyncEngine, useSyncStatus } from "@/contexts/store";
 import type { PendingChange } from "@/lib/sync/changes";
-import { isFailed, listUnblockedChanges, selectNextChange } from "@/lib/sync/queue";
+import {
+  isFailed,
+  listUnblockedChanges,
+  listUnsentChanges,
+  selectNextChange,
+} from "@/lib/sync/queue";
 
 import { ChangeSummary } from "./components/ChangeSummary";
 import { FailedChangeCard } from "./components/FailedChangeCard";
@@ -30,7 +35,7 @@ export function PendingChangesScreen({
   const { isReadOnly } = usePermissions();
   const summary = useSyncSummary();
   const isOnline = useSyncStatus((status) => status.isOnline);
-  const queue = useLocalState((state) => state.queue);
+  const queue = listUnsentChanges(useLocalState((state) => state.queue));
   const failedChanges = queue.filter(isFailed);
   const canSend = isOnline && !isReadOnly && selectNextChange(queue, new Set()) !== null;
 

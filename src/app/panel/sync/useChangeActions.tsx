@@ -7,13 +7,13 @@ import { useConfirm } from "@/components/sheets/useConfirm";
 import { useSyncEngine } from "@/contexts/store";
 import { useToast } from "@/contexts/toast";
 import type { PendingChange } from "@/lib/sync/changes";
-import { listOrphans } from "@/lib/sync/dependents";
+import { listDependents, listOrphans } from "@/lib/sync/dependents";
 
 import { ChangeSummary, RelatedChanges } from "./components/ChangeSummary";
 
 interface ChangeActions {
   retryChange: () => Promise<void>;
-  /** Asks first, and lists what would be discarded with the change. */
+  /** Asks first, and lists which dependents would be discarded too and which would be sent. */
   discardChange: () => Promise<void>;
 }
 
@@ -28,6 +28,9 @@ export function useChangeActions(change: PendingChange): ChangeActions {
   async function discardChange(): Promise<void> {
     const { queue } = syncEngine.localStore.state.getState();
     const orphans = listOrphans(queue, ({ id }) => id === change.id);
+    const keptDependents = listDependents(queue, ({ id }) => id === change.id).filter(
+      (dependent) => !orphans.includes(dependent),
+    );
     const count = orphans.length + 1;
     const hasPayment = [change, ...orphans].some(
       ({ entity, op }) => entity === "payments" && op === "create",
@@ -44,6 +47,7 @@ export function useChangeActions(change: PendingChange): ChangeActions {
             <ChangeSummary change={change} />
           </Card>
           <RelatedChanges title={t("sync.discard.orphans")} changes={orphans} />
+          <RelatedChanges title={t("sync.discard.keptDependents")} changes={keptDependents} />
         </>
       ),
       confirmLabel: t("sync.discard.confirm", { count }),

@@ -8,6 +8,7 @@ import {
   buildBookingCreate,
   buildFlaggedChange,
   buildMoneyUpdate,
+  buildReadReceipt,
   buildRejectedChange,
 } from "@test/sync/changes";
 import { EMPTY_SYNC_PAGE } from "@test/sync/startEngineWithFakes";
@@ -33,6 +34,15 @@ it.each([
   await renderScreen(SyncBanner, options);
 
   expect(screen.getByRole("button", { name })).toBeOnTheScreen();
+});
+
+it("does not count a read notification as a change", async () => {
+  await renderScreen(SyncBanner, {
+    isOnline: false,
+    queue: [total, buildPendingChange(buildReadReceipt())],
+  });
+
+  expect(screen.getByRole("button", { name: "Offline · 1 change waiting" })).toBeOnTheScreen();
 });
 
 it("stays hidden for the time that a normal save takes", async () => {
