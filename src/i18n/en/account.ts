@@ -66,7 +66,7 @@ export const account = {
     },
     business: {
       title: "About your business",
-      text: "What you and your team enter or import: the business’s details and logo, halls, bookings, waiting lists, clients’ names and phone numbers, notes, packages, offers, prices and payments. Each booking keeps a history of who changed what.",
+      text: "What you and your team enter or import: the business’s details and logo, halls, bookings, waitlists, clients’ names and phone numbers, notes, packages, offers, prices and payments. Each booking keeps a history of who changed what.",
     },
     access: {
       title: "Who sees it",

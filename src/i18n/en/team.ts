@@ -27,7 +27,7 @@ export const team = {
     },
     canManagePackages: {
       title: "Manage packages",
-      hint: "Write and edit menu cards",
+      hint: "Write and edit package cards",
       badge: "Packages",
     },
   },

@@ -42,7 +42,7 @@ export const account: typeof english = {
     owner: {
       heading: "İşletmeniz de silinir",
       message:
-        "{{business}} bütün salonları, rezervasyonları, müşterileri, tahsilatları ve menüleriyle birlikte silinir. Personelin oturumu kapanır, teklif bağlantıları çalışmaz. Bu işlem geri alınamaz.",
+        "{{business}} bütün salonları, rezervasyonları, müşterileri, tahsilatları ve paketleriyle birlikte silinir. Personelin oturumu kapanır, teklif linkleri çalışmaz. Bu işlem geri alınamaz.",
       submit: "Hesabı ve işletmeyi sil",
       confirmMessage: "Hesabınız ve {{business}} işletmesinin kayıtları geri getirilemez.",
     },
@@ -67,11 +67,11 @@ export const account: typeof english = {
     },
     business: {
       title: "İşletmenizle ilgili",
-      text: "Sizin ve ekibinizin girdiği ya da içe aktardığı bilgiler: işletme bilgileri ve logosu, salonlar, rezervasyonlar, bekleme listeleri, müşterilerin adı ve telefonu, notlar, menüler, teklifler, fiyatlar ve tahsilatlar. Her rezervasyonda kimin neyi değiştirdiği de tutulur.",
+      text: "Sizin ve ekibinizin girdiği ya da içe aktardığı bilgiler: işletme bilgileri ve logosu, salonlar, rezervasyonlar, bekleme listeleri, müşterilerin adı ve telefonu, notlar, paketler, teklifler, fiyatlar ve tahsilatlar. Her rezervasyonda kimin neyi değiştirdiği de tutulur.",
     },
     access: {
       title: "Kim görür?",
-      text: "İşletme sahibi işletmenin bütün kayıtlarını görür. Personel takvimi, rezervasyonları, müşterileri, menüleri ve notları görür; fiyatları, tahsilatları ve teklifleri göremez. Başka işletmeler hiçbir şey göremez.\n\nTeklif bağlantısını açan herkes o teklifteki menüleri, işletmenizin adını, logosunu ve iletişim bilgilerini görür. Fiyatlar yalnızca siz isterseniz görünür.\n\nTelli’nin sunucusunu işletenler, sunucuda saklanan verilere erişebilir.",
+      text: "İşletme sahibi işletmenin bütün kayıtlarını görür. Personel takvimi, rezervasyonları, müşterileri, paketleri ve notları görür; fiyatları, tahsilatları ve teklifleri göremez. Başka işletmeler hiçbir şey göremez.\n\nTeklif linkini açan herkes o teklifteki paketleri, işletmenizin adını, logosunu ve iletişim bilgilerini görür. Fiyatlar yalnızca siz isterseniz görünür.\n\nTelli’nin sunucusunu işletenler, sunucuda saklanan verilere erişebilir.",
     },
     device: {
       title: "Bu telefonda",

@@ -6,7 +6,7 @@ export const navigation: typeof english = {
   Bookings: "Rezervasyonlar",
   Waitlist: "Bekleme listesi",
   Clients: "Müşteriler",
-  Packages: "Menüler",
+  Packages: "Paketler",
   Offers: "Teklifler",
   Payments: "Tahsilatlar",
   Team: "Ekip",

@@ -10,7 +10,7 @@ export const notifications: typeof english = {
   kind: {
     option_expiring: "Opsiyonun süresi doluyor",
     option_expired: "Opsiyonun süresi doldu",
-    offer_chosen: "Müşteriniz menüsünü seçti",
+    offer_chosen: "Müşteriniz paketini seçti",
     waitlist_slot_freed: "Beklenen seans boşaldı",
   },
   optionExpiry: "Opsiyon bitişi: {{expiry}}",
@@ -23,8 +23,8 @@ export const notifications: typeof english = {
     option_other: "{{count}} opsiyon",
     payment_one: "{{count}} ödeme",
     payment_other: "{{count}} ödeme",
-    event_one: "{{count}} etkinlik",
-    event_other: "{{count}} etkinlik",
+    event_one: "{{count}} organizasyon",
+    event_other: "{{count}} organizasyon",
   },
   deadline: {
     option: "Opsiyon {{when}} bitiyor ({{time}})",
@@ -37,9 +37,9 @@ export const notifications: typeof english = {
     question: "Bu telefona hatırlatma gelsin mi?",
     reason: {
       owner:
-        "Telli; etkinlikleri, ödeme günlerini ve bitecek opsiyonları uygulama kapalıyken de önceden haber verir.",
+        "Telli; organizasyonları, ödeme günlerini ve bitecek opsiyonları uygulama kapalıyken de önceden haber verir.",
       staff:
-        "Telli, etkinlikleri ve bitecek opsiyonları uygulama kapalıyken de önceden haber verir.",
+        "Telli, organizasyonları ve bitecek opsiyonları uygulama kapalıyken de önceden haber verir.",
     },
     turnOn: "Bildirimleri aç",
     notNow: "Şimdi değil",

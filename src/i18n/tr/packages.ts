@@ -51,9 +51,9 @@ export const packages: typeof english = {
     restored: "Paket arşivden çıkarıldı",
   },
   share: {
-    title: "Resim olarak paylaş",
-    open: "Resim olarak paylaş: {{name}}",
+    title: "Görsel olarak paylaş",
+    open: "Görsel olarak paylaş: {{name}}",
     showPrice: "Fiyat görünsün",
-    confirm: "Resmi paylaş",
+    confirm: "Görseli paylaş",
   },
 };

@@ -3,11 +3,11 @@ import type { settings as english } from "../en/settings";
 export const settings: typeof english = {
   reminders: "Hatırlatmalar",
   remindersHint: {
-    owner: "Etkinlik ve ödeme hatırlatmaları 09:00’da gelir.",
-    staff: "Etkinlik hatırlatmaları 09:00’da gelir.",
+    owner: "Organizasyon ve ödeme hatırlatmaları 09:00’da gelir.",
+    staff: "Organizasyon hatırlatmaları 09:00’da gelir.",
   },
   leadTime: {
-    eventLeadDays: "Yaklaşan etkinlikler",
+    eventLeadDays: "Yaklaşan organizasyonlar",
     paymentLeadDays: "Ödeme günleri",
     optionLeadHours: "Süresi dolacak opsiyonlar",
     question: "Ne zaman hatırlatalım?",
@@ -30,7 +30,7 @@ export const settings: typeof english = {
   closures: "Kapalı günler",
   contractTerms: "Sözleşme şartları",
   records: "Kayıtlar",
-  import: "Excel’den içe aktar",
+  import: "Excel’den aktar",
   export: "Excel’e aktar",
   pendingChanges: "Bekleyen değişiklikler",
   appearance: "Görünüm",

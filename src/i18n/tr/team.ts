@@ -28,9 +28,9 @@ export const team: typeof english = {
       badge: "İptal",
     },
     canManagePackages: {
-      title: "Menü yönetimi",
-      hint: "Menü kartlarını yazar ve düzenler",
-      badge: "Menüler",
+      title: "Paket yönetimi",
+      hint: "Paket kartlarını yazar ve düzenler",
+      badge: "Paketler",
     },
   },
   invite: {
@@ -39,13 +39,13 @@ export const team: typeof english = {
     create: "Katılım kodu oluştur",
     readyTitle: "Katılım kodu hazır",
     instructions:
-      "Kod tek kişiliktir. Personeliniz Telli’yi açar, “Katılım kodum var” bağlantısına dokunur ve kendi hesabını oluşturur.",
+      "Kod tek kişiliktir. Personeliniz Telli’yi açar, “Katılım kodum var” seçeneğine dokunur ve kendi hesabını oluşturur.",
     expiry: "Bitiş: {{expiry}}",
     copy: "Kopyala",
     copied: "Kod kopyalandı",
     share: "Paylaş",
     message:
-      "Telli’de {{business}} ekibine katılın. Uygulamayı açın, “Katılım kodum var” bağlantısına dokunun ve hesabınızı oluşturun. Son tarih: {{expiry}}.\n\nKatılım kodu: {{code}}",
+      "Telli’de {{business}} ekibine katılın. Uygulamayı açın, “Katılım kodum var” seçeneğine dokunun ve hesabınızı oluşturun. Son tarih: {{expiry}}.\n\nKatılım kodu: {{code}}",
   },
   revoke: {
     action: "İptal et",
