@@ -39,17 +39,30 @@ export function AmountField({
 }: AmountFieldProps): ReactNode {
   const { language } = useFormatters();
   const caretIndexRef = useRef(Infinity);
+  const lastEditRef = useRef({ text: "", typedText: "" });
   // Replacing the text moves the caret, so it is controlled from an edit until it next moves.
   const [selection, setSelection] = useState<{ start: number; end: number }>();
   const spellingError = isFieldText(value, language)
     ? undefined
     : optionalAmountSchema.safeParse(value).error?.issues[0]?.message;
 
+  /** Keeps the user's own separators for as long as they only append to the text. */
+  function getTypedText(newText: string): string {
+    const lastEdit = lastEditRef.current;
+    const isAppended = lastEdit.text === value && newText.startsWith(value);
+    return isAppended ? lastEdit.typedText + newText.slice(value.length) : newText;
+  }
+
   function changeText(newText: string): void {
-    const text = formatEditedText(value, newText, language);
+    const typedText = getTypedText(newText);
+    const text = formatEditedText({ oldText: value, newText, typedText }, language);
     const oldCaretIndex = caretIndexRef.current;
-    const index = getCaretIndex({ oldText: value, oldCaretIndex, newText, language });
+    const index = getCaretIndex(
+      { oldText: value, oldCaretIndex, newText, formattedText: text },
+      language,
+    );
     const isAtEnd = index === text.length;
+    lastEditRef.current = { text, typedText };
     caretIndexRef.current = index;
     setSelection(isAtEnd ? undefined : { start: index, end: index });
     onChange(text);

@@ -12,7 +12,13 @@ const wholeAmounts = fc.nat(MAX_AMOUNT / KURUS_PER_LIRA).map((lira) => lira * KU
 const amounts = fc.oneof(wholeAmounts, fc.integer({ min: 0, max: MAX_AMOUNT }));
 
 function typeKeys(keys: string, language: Language) {
-  return keys.split("").reduce((text, key) => formatEditedText(text, text + key, language), "");
+  let text = "";
+  let typedText = "";
+  for (const key of keys) {
+    typedText += key;
+    text = formatEditedText({ oldText: text, newText: text + key, typedText }, language);
+  }
+  return text;
 }
 
 function getDigits(text: string) {
@@ -71,13 +77,14 @@ describe("editing", () => {
     ["a digit in the middle", "15|0,000", "1570,000", "1,57|0,000"],
     ["a zero before other zeros", "1|00,000", "1000,000", "1,0|00,000"],
     ["a separator before the last two digits", "150,0|00", "150,0,00", "1,500.|00"],
+    ["a third digit inside the fraction", "1,500.|75", "1,500.175", "1,500.1|75"],
     ["a digit over a selection", "150,000|", "7", "7|"],
   ])("handles %s", (_, oldState, newText, expectedState) => {
     const oldText = oldState.replace("|", "");
     const oldCaretIndex = oldState.indexOf("|");
 
-    const text = formatEditedText(oldText, newText, "en");
-    const index = getCaretIndex({ oldText, oldCaretIndex, newText, language: "en" });
+    const text = formatEditedText({ oldText, newText }, "en");
+    const index = getCaretIndex({ oldText, oldCaretIndex, newText, formattedText: text }, "en");
 
     expect(`${text.slice(0, index)}|${text.slice(index)}`).toBe(expectedState);
   });
@@ -88,7 +95,7 @@ describe("editing", () => {
         const oldText = formatAmountText(amount, language);
         const newText = oldText.slice(0, index) + oldText.slice(index + 1);
 
-        const text = formatEditedText(oldText, newText, language);
+        const text = formatEditedText({ oldText, newText }, language);
 
         expect(getDigits(text)).toBe(getDigits(newText));
         expect(isFieldText(text, language)).toBe(true);
@@ -100,18 +107,19 @@ describe("editing", () => {
 
 describe("pasting", () => {
   it.each(["150000", "150.000", "150,000", "150.000 TL", "₺150.000"])("reads %j", (pastedText) => {
-    expect(formatEditedText("", pastedText, "tr")).toBe("150.000");
+    expect(formatEditedText({ oldText: "", newText: pastedText }, "tr")).toBe("150.000");
   });
 
   it.each(["1.2.3", "-500", "500 €"])("leaves the invalid %j as pasted", (pastedText) => {
-    expect(formatEditedText("500", pastedText, "tr")).toBe(pastedText);
+    expect(formatEditedText({ oldText: "500", newText: pastedText }, "tr")).toBe(pastedText);
   });
 
   it("replaces any amount with one pasted in either spelling", () => {
     fc.assert(
       fc.property(amounts, amounts, languages, (oldAmount, amount, pastedLanguage) => {
         const oldText = formatAmountText(oldAmount, "tr");
-        const text = formatEditedText(oldText, formatAmountText(amount, pastedLanguage), "tr");
+        const newText = formatAmountText(amount, pastedLanguage);
+        const text = formatEditedText({ oldText, newText }, "tr");
         expect(text).toBe(formatAmountText(amount, "tr"));
       }),
       PROPERTY_OPTIONS,

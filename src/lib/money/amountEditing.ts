@@ -34,7 +34,11 @@ function findEdit(oldText: string, newText: string, maxPrefixLength = Infinity):
   };
 }
 
-function applyKeystroke({ prefix, insertion, suffix }: TextEdit, language: Language): string {
+function applyKeystroke(
+  { prefix, insertion, suffix }: TextEdit,
+  typedText: string,
+  language: Language,
+): string {
   const { group, decimal } = NUMBER_SEPARATORS[language];
   // The keypad's separator follows the phone's region, not the app's language.
   const text = (prefix + insertion.replace(group, decimal) + suffix).replaceAll(group, "");
@@ -48,9 +52,13 @@ function applyKeystroke({ prefix, insertion, suffix }: TextEdit, language: Langu
   }
 
   if (fractionDigits === undefined) return groupDigits(liraDigits);
-  // A third digit shows that the user typed the separator to group thousands.
-  if (fractionDigits.length > MAX_FRACTION_LENGTH) return groupDigits(liraDigits + fractionDigits);
-  return groupDigits(liraDigits || "0") + decimal + fractionDigits;
+  if (fractionDigits.length <= MAX_FRACTION_LENGTH) {
+    return groupDigits(liraDigits || "0") + decimal + fractionDigits;
+  }
+  // A third digit completes a group in "12.500.755", but is a typing error in "12.500,755".
+  return parseAmount(typedText) === null
+    ? prefix + insertion + suffix
+    : groupDigits(liraDigits + fractionDigits);
 }
 
 /** Whether `text` is spelled as the field itself spells a complete or partly typed amount. */
@@ -58,33 +66,47 @@ export function isFieldText(text: string, language: Language): boolean {
   return FIELD_TEXT_PATTERNS[language].test(text);
 }
 
+interface TextChange {
+  oldText: string;
+  newText: string;
+  /** `newText` with the separators that the user typed, instead of the field's own. */
+  typedText?: string;
+}
+
 /** Returns what the field shows after an edit. Text that is no amount is returned unchanged. */
-export function formatEditedText(oldText: string, newText: string, language: Language): string {
+export function formatEditedText(
+  { oldText, newText, typedText = newText }: TextChange,
+  language: Language,
+): string {
   const edit = findEdit(oldText, newText);
   const isOldTextValid = isFieldText(oldText, language);
   const isDigitOrDeletion = /^\d?$/.test(edit.insertion);
   const isAddedSeparator = /^[.,]$/.test(edit.insertion) && newText.length > oldText.length;
   if (isOldTextValid && (isDigitOrDeletion || isAddedSeparator)) {
-    return applyKeystroke(edit, language);
+    return applyKeystroke(edit, typedText, language);
   }
 
   const amount = parseAmount(newText);
   if (amount !== null) return amount > MAX_AMOUNT ? newText : formatAmountText(amount, language);
   // Fast typing can deliver several digits in one edit.
-  return isOldTextValid && /^\d+$/.test(edit.insertion) ? applyKeystroke(edit, language) : newText;
+  return isOldTextValid && /^\d+$/.test(edit.insertion)
+    ? applyKeystroke(edit, typedText, language)
+    : newText;
 }
 
 interface CaretContext {
   oldText: string;
   oldCaretIndex: number;
   newText: string;
-  language: Language;
+  formattedText: string;
 }
 
 /** Returns the index in the formatted text that has the same digits after it as the edit has. */
-export function getCaretIndex({ oldText, oldCaretIndex, newText, language }: CaretContext): number {
+export function getCaretIndex(
+  { oldText, oldCaretIndex, newText, formattedText }: CaretContext,
+  language: Language,
+): number {
   const { group } = NUMBER_SEPARATORS[language];
-  const formattedText = formatEditedText(oldText, newText, language);
   // Within a run of equal digits, only the old caret tells where the edit was.
   const deletedLength = Math.max(oldText.length - newText.length, 0);
   const { suffix } = findEdit(oldText, newText, oldCaretIndex - deletedLength);
