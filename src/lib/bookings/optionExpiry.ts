@@ -14,6 +14,10 @@ export function clampExpiryDate(expiryDate: string, eventDate: string): string {
   return eventDate !== "" && eventDate < expiryDate ? eventDate : expiryDate;
 }
 
+export function isExpiryAfterEvent({ status, optionExpiresAt, date }: Booking): boolean {
+  return status === "option" && optionExpiresAt !== null && getBusinessDate(optionExpiresAt) > date;
+}
+
 /** Returns the last day of an option that is still running at `now`, or null. */
 export function getRunningExpiryDate(
   { optionExpiresAt }: Partial<Pick<Booking, "optionExpiresAt">>,

@@ -130,3 +130,15 @@ describe("the refund decision of a cancelled booking", () => {
     expect(bookingMoney.get(BOOKING_ID)).toMatchObject({ isRefundDecided });
   });
 });
+
+it.each([
+  ["2027-06-09", "2027-06-09T20:59:00.000Z"],
+  ["2027-06-11", "2027-06-11T12:00:00Z"],
+])("ends an option that is moved to %s at %s", (date, expectedExpiry) => {
+  const option = buildBooking({ status: "option", optionExpiresAt: "2027-06-11T12:00:00Z" });
+  const move = buildBookingUpdate({ hallId: option.hallId, date, session: option.session });
+
+  const { bookings } = applyChange({ bookings: [option] }, move);
+
+  expect(bookings.get(BOOKING_ID)?.optionExpiresAt).toBe(expectedExpiry);
+});

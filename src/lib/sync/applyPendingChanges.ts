@@ -1,3 +1,6 @@
+import { isExpiryAfterEvent } from "@/lib/bookings/optionExpiry";
+import { getEndOfDay } from "@/lib/dates";
+
 import type { PendingChange } from "./changes";
 import { listOrphans } from "./dependents";
 import { buildNewRecord, getChangedFields } from "./pendingFields";
@@ -29,6 +32,7 @@ export function applyPendingChanges(serverTables: Tables, queue: Queue): Tables 
     if (change.status === "rejected" || orphans.has(change)) continue;
     resetRefundDecision(overlay, change);
     applyChange(overlay, change);
+    clampOptionExpiry(overlay, change);
   }
   return mergeTables(serverTables, overlay.updates, mergeTableMemoized);
 }
@@ -65,6 +69,13 @@ function applyChange(overlay: Overlay, change: PendingChange): void {
 /** The first update of a price creates its record. */
 function canCreateRecord({ op, entity }: PendingChange): boolean {
   return op === "create" || entity === "bookingMoney" || entity === "packagePrices";
+}
+
+/** As on the server, an option that is moved to before its expiry ends on the event's day. */
+function clampOptionExpiry({ updates }: Overlay, { entity, recordId }: PendingChange): void {
+  const booking = entity === "bookings" ? updates.bookings.get(recordId) : undefined;
+  if (!booking || !isExpiryAfterEvent(booking)) return;
+  updates.bookings.set(recordId, { ...booking, optionExpiresAt: getEndOfDay(booking.date) });
 }
 
 /** As on the server, a refund decision covers neither more money nor a reinstated booking. */

@@ -10,14 +10,9 @@ import { useToast } from "@/contexts/toast";
 import { useSaveChanges } from "@/contexts/useSaveChanges";
 import type { Booking } from "@/lib/api/types";
 import { getSlotState, type Slot } from "@/lib/availability/slots";
-import { getBusinessDate } from "@/lib/dates";
 
 import { SlotSummary } from "./components/SlotSummary";
-
-/** The server shortens an option that would outlast the event's new `date`. */
-function isOptionShortened({ status, optionExpiresAt }: Booking, date: string): boolean {
-  return status === "option" && optionExpiresAt !== null && getBusinessDate(optionExpiresAt) > date;
-}
+import { isExpiryAfterEvent } from "@/lib/bookings/optionExpiry";
 
 /** Returns a function that asks for confirmation, moves `booking` to `slot` and closes the screen. */
 export function useMoveBooking(booking: Booking): (slot: Slot) => Promise<void> {
@@ -32,7 +27,7 @@ export function useMoveBooking(booking: Booking): (slot: Slot) => Promise<void> 
   function confirmMove(slot: Slot): Promise<boolean> {
     return confirm({
       title: t("availability.move.confirmTitle"),
-      message: isOptionShortened(booking, slot.date)
+      message: isExpiryAfterEvent({ ...booking, ...slot })
         ? t("availability.move.shortenedOptionMessage")
         : t("availability.move.confirmMessage"),
       confirmLabel: t("availability.move.confirm"),
