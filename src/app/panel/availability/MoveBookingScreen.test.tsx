@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { act, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { RecordLists } from "@/lib/sync/tables";
 import { pressButton } from "@test/interactions";
@@ -10,12 +10,12 @@ import {
   buildBusiness,
   buildHall,
   buildMember,
-  buildTables,
   HALL_ID,
 } from "@test/records";
 import { renderScreen } from "@test/renderScreen";
 
 import { MoveBookingScreen } from "./MoveBookingScreen";
+import { receiveRecords } from "@test/receiveRecords";
 
 const TARGET_SLOT = { hallId: HALL_ID, date: "2027-06-09", session: "day" } as const;
 const TARGET_LABEL = /^Wednesday 9 June, Kristal, daytime/;
@@ -29,13 +29,21 @@ function renderMoveScreen(records: RecordLists = {}) {
   });
 }
 
-it("queues the hall, date and session together and closes", async () => {
-  const { getQueue, isClosed } = await renderMoveScreen();
+it("queues the hall, date and session together", async () => {
+  const { getQueue } = await renderMoveScreen();
   await pressButton(TARGET_LABEL);
 
   await pressButton("Move booking");
 
   expect(getQueue().map((change) => change.payload)).toEqual([TARGET_SLOT]);
+});
+
+it("closes after the move", async () => {
+  const { isClosed } = await renderMoveScreen();
+
+  await pressButton(TARGET_LABEL);
+  await pressButton("Move booking");
+
   expect(isClosed()).toBe(true);
 });
 
@@ -76,8 +84,7 @@ it("does not offer a taken slot", async () => {
 it("refuses a slot that was taken while the confirmation was open", async () => {
   const { syncEngine, getQueue } = await renderMoveScreen();
   await pressButton(TARGET_LABEL);
-  const updates = buildTables({ bookings: [otherBooking] });
-  await act(() => syncEngine.localStore.storePull({ cursor: "next", updates, isFullSync: false }));
+  await receiveRecords(syncEngine, { bookings: [otherBooking] });
 
   await pressButton("Move booking");
 

@@ -4,6 +4,7 @@ import { fillField, pickDate, pressButton, pressControl } from "@test/interactio
 import { buildPricedRecords, type PricedRecordOverrides } from "@test/moneyRecords";
 import {
   BOOKING_ID,
+  buildBookingMoney,
   buildPackagePrice,
   buildPendingChange,
   PACKAGE_ID,
@@ -12,6 +13,7 @@ import {
 import { renderScreen } from "@test/renderScreen";
 
 import { BookingPriceSheet } from "./BookingPriceSheet";
+import { receiveRecords } from "@test/receiveRecords";
 
 const UNPRICED = { money: { totalAmount: null }, payments: [] };
 
@@ -122,4 +124,16 @@ it("replaces a rejected price and keeps its due date", async () => {
   expect(getQueue()).toMatchObject([
     { status: "pending", payload: { totalAmount: 95_000_00, nextDueDate: "2027-06-15" } },
   ]);
+});
+
+it("checks a deposit against a total that was lowered while the sheet was open", async () => {
+  const { syncEngine } = await renderSheet({ payments: [] });
+  await fillField("Deposit received", "30000");
+  await receiveRecords(syncEngine, {
+    bookingMoney: [buildBookingMoney({ totalAmount: 25_000_00 })],
+  });
+
+  await pressButton("Save price");
+
+  expect(screen.getByRole("alert")).toHaveTextContent("That is ₺5,000 more than the balance.");
 });

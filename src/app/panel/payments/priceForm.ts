@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { describeAmountError, optionalAmountSchema } from "@/lib/money/amountSchemas";
 import { PAYMENT_METHODS } from "@/lib/money/payments";
+import type { MoneySummary } from "@/lib/money/summary";
 
 const priceFieldsSchema = z.object({
   totalAmount: optionalAmountSchema,
@@ -17,12 +18,17 @@ export type PriceSchema = typeof priceFieldsSchema;
 export type PriceInput = z.input<PriceSchema>;
 export type PriceOutput = z.output<PriceSchema>;
 
-export function buildPriceSchema(paidAmount: number): PriceSchema {
-  return priceFieldsSchema.superRefine(({ totalAmount, depositAmount }, context) => {
+export function buildPriceSchema(
+  { totalAmount: savedTotal, paidAmount }: MoneySummary,
+  initialTotal: number | null,
+): PriceSchema {
+  return priceFieldsSchema.superRefine(({ totalAmount: typedTotal, depositAmount }, context) => {
     function addIssue(field: keyof PriceInput, message: string): void {
       context.addIssue({ code: "custom", path: [field], message });
     }
 
+    // An unchanged total is not sent, and another phone may have changed the saved one since.
+    const totalAmount = typedTotal === initialTotal ? savedTotal : typedTotal;
     const balance = (totalAmount ?? 0) - paidAmount;
     const excessAmount = (depositAmount ?? 0) - balance;
     if (balance < 0) {

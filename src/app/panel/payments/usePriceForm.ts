@@ -49,7 +49,7 @@ export function usePriceForm(
   }
 
   return {
-    schema: buildPriceSchema(summary.paidAmount),
+    schema: buildPriceSchema(summary, initialSummary.totalAmount),
     defaultValue: {
       totalAmount: formatAmountText(initialFields.totalAmount, language),
       isTotalAutomatic: isNewBooking,
