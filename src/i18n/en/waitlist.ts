@@ -19,6 +19,7 @@ export const waitlist = {
     notes: "Notes",
     notesPlaceholder: "Other dates that would suit them…",
     hint: "The team is notified if this session becomes free. Nobody is booked automatically.",
+    notOffered: "The hall no longer offers this session.",
     alreadyWaiting: "This client is already waiting for this session.",
     alreadyHolding: "This client already holds this session.",
     saved: "Added to the waitlist",

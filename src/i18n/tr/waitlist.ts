@@ -21,6 +21,7 @@ export const waitlist: typeof english = {
     notes: "Notlar",
     notesPlaceholder: "Uygun olabilecek diğer tarihler…",
     hint: "Bu seans boşalırsa ekibe haber verilir. Kendiliğinden rezervasyon yapılmaz.",
+    notOffered: "Salonda artık bu seans yok.",
     alreadyWaiting: "Bu müşteri zaten bu seansı bekliyor.",
     alreadyHolding: "Bu seans zaten bu müşteriye ayrılmış.",
     saved: "Bekleme listesine eklendi",

@@ -65,7 +65,8 @@ export function listClientWaitlists(tables: Tables, clientId: string, now: numbe
 export function findEntryConflict(
   { slotState, entries }: Waitlist,
   clientId: string,
-): "alreadyHolding" | "alreadyWaiting" | null {
+): "notOffered" | "alreadyHolding" | "alreadyWaiting" | null {
+  if (slotState.status === "notOffered") return "notOffered";
   if (getHolderId(slotState) === clientId) return "alreadyHolding";
   return entries.some((entry) => entry.clientId === clientId) ? "alreadyWaiting" : null;
 }

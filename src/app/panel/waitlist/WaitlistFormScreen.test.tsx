@@ -1,12 +1,18 @@
 import { screen } from "@testing-library/react-native";
 
 import { fillField, pressButton } from "@test/interactions";
-import { buildWaitlistEntry, CLIENT_ID, HALL_ID } from "@test/records";
+import {
+  buildHall,
+  buildPendingChange,
+  buildWaitlistEntry,
+  CLIENT_ID,
+  HALL_ID,
+} from "@test/records";
 import { renderScreen } from "@test/renderScreen";
 
 import { WaitlistFormScreen } from "./WaitlistFormScreen";
 
-const slot = { hallId: HALL_ID, date: "2027-06-20", session: "evening" };
+const slot = { hallId: HALL_ID, date: "2027-06-20", session: "evening" } as const;
 const params = { slot };
 
 async function chooseExistingClient() {
@@ -99,4 +105,33 @@ it("starts from the booking form's draft", async () => {
   expect(getQueue()).toMatchObject([
     { payload: { clientId: CLIENT_ID, eventType: "henna", guestCount: 180 } },
   ]);
+});
+
+describe("correcting a rejected entry", () => {
+  const change = buildPendingChange(
+    {
+      entity: "waitlistEntries",
+      op: "create",
+      recordId: "1",
+      payload: { ...slot, clientId: CLIENT_ID },
+    },
+    { status: "rejected" },
+  );
+  const options = { params: { slot, rejectedChangeId: change.id }, queue: [change] };
+
+  it("asks for another client if its own has been erased", async () => {
+    await renderScreen(WaitlistFormScreen, { ...options, records: { clients: [] } });
+
+    expect(screen.getByLabelText("Client name")).toHaveDisplayValue("");
+  });
+
+  it("refuses a hall that has been archived", async () => {
+    const records = { halls: [buildHall({ archived: true })] };
+    const { getQueue } = await renderScreen(WaitlistFormScreen, { ...options, records });
+
+    await pressButton("Add to waitlist");
+
+    expect(screen.getByText("The hall no longer offers this session.")).toBeOnTheScreen();
+    expect(getQueue()).toEqual([change]);
+  });
 });

@@ -40,13 +40,11 @@ export function WaitlistFormScreen({
   const waitlist = getWaitlist(tables, slot, useNow());
   const capacity = tables.halls.get(slot.hallId)?.capacity ?? MAX_CAPACITY;
   const rejectedChange = useRejectedChange(rejectedChangeId);
+  const rejectedFields =
+    rejectedChange?.entity === "waitlistEntries" ? rejectedChange.payload : null;
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(buildWaitlistFormSchema(capacity)),
-    defaultValues:
-      draft ??
-      buildWaitlistFormInput(
-        rejectedChange?.entity === "waitlistEntries" ? rejectedChange.payload : null,
-      ),
+    defaultValues: draft ?? buildWaitlistFormInput(rejectedFields, tables.clients),
     errors: useRejectedFieldErrors(rejectedChange),
   });
   const saveForm = useSaveForm(formState.isDirty || draft !== undefined);

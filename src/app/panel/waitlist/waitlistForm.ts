@@ -8,6 +8,7 @@ import {
 import type { EventType, WaitlistEntry } from "@/lib/api/types";
 import { EVENT_TYPES } from "@/lib/bookings/eventTypes";
 import { buildCountSchema, notesSchema } from "@/lib/validation";
+import type { Tables } from "@/lib/sync/tables";
 
 export interface WaitlistFormInput {
   client: ClientChoice;
@@ -34,9 +35,14 @@ export function buildWaitlistFormSchema(
   });
 }
 
-export function buildWaitlistFormInput(entry: Partial<WaitlistEntry> | null): WaitlistFormInput {
+export function buildWaitlistFormInput(
+  entry: Partial<WaitlistEntry> | null,
+  clients: Tables["clients"],
+): WaitlistFormInput {
+  // The client of a rejected entry may have been erased.
+  const client = clients.get(entry?.clientId ?? "");
   return {
-    client: buildClientChoice(entry?.clientId),
+    client: buildClientChoice(client?.id),
     eventType: entry?.eventType ?? "wedding",
     guestCount: entry?.guestCount?.toString() ?? "",
     notes: entry?.notes ?? "",
