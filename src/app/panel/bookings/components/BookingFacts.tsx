@@ -6,7 +6,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { SyncBadge } from "@/app/panel/sync/components/SyncBadge";
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { Row } from "@/components/layout";
@@ -16,7 +15,7 @@ import { useTable } from "@/contexts/store";
 import { useFormatters } from "@/contexts/useFormatters";
 import type { Booking } from "@/lib/api/types";
 
-/** The booking's session, hall, guest count, package and sync state, in a wrapping row. */
+/** The booking's session, hall, guest count and package, in a wrapping row. */
 export function BookingFacts({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();
   const { formatInteger } = useFormatters();
@@ -36,7 +35,6 @@ export function BookingFacts({ booking }: { booking: Booking }): ReactNode {
         />
       )}
       {menuPackage && <Fact icon={Utensils} text={menuPackage.name} />}
-      <SyncBadge recordId={booking.id} />
     </Row>
   );
 }

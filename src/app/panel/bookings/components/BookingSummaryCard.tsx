@@ -22,6 +22,8 @@ import { STATUS_STYLES } from "../statusStyles";
 import { BookingFacts } from "./BookingFacts";
 import { BookingStatusBadge } from "./BookingStatusBadge";
 import { StatusBanner } from "./StatusBanner";
+import { StyleSheet } from "react-native";
+import { SyncBadge } from "@/app/panel/sync/components/SyncBadge";
 
 export function BookingSummaryCard({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();
@@ -48,7 +50,12 @@ export function BookingSummaryCard({ booking }: { booking: Booking }): ReactNode
         <BookingFacts booking={booking} />
       </Column>
       <StatusBanner booking={booking} />
-      <Divider />
+      <Row gap={spacing.small} style={styles.dividerRow}>
+        <Column isFlexible>
+          <Divider />
+        </Column>
+        <SyncBadge recordId={booking.id} />
+      </Row>
       <ClientContactRow
         clientId={clientId}
         onPress={() => navigation.navigate("ClientDetail", { clientId })}
@@ -62,3 +69,8 @@ function describeDayOffset(dayOffset: number, t: TFunction): string {
   if (dayOffset === 0) return t("common.today");
   return dayOffset === 1 ? t("common.tomorrow") : t("bookings.detail.inDays", { count: dayOffset });
 }
+
+const styles = StyleSheet.create({
+  // The row keeps room for the badge, so that the card does not resize while a change syncs.
+  dividerRow: { minHeight: spacing.section, marginVertical: -spacing.tiny },
+});
