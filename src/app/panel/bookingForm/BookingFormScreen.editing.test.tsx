@@ -7,6 +7,8 @@ import { BOOKING_ID, buildBooking, buildPendingChange, CLIENT_ID, HALL_ID } from
 import { renderScreen } from "@test/renderScreen";
 
 import { BookingFormScreen } from "./BookingFormScreen";
+import { buildPricedRecords } from "@test/moneyRecords";
+import { receiveRecords } from "@test/receiveRecords";
 
 const SLOT = { hallId: HALL_ID, date: "2027-06-20", session: "evening" } as const;
 const OTHER_BOOKING = buildBooking({ id: "other" });
@@ -43,6 +45,16 @@ describe("editing", () => {
     await pressButton("Save booking");
 
     expect(getQueue().at(-1)?.payload).toEqual({ notes: "Garden ceremony" });
+  });
+
+  it("saves an edit although a price and deposit arrived while the form was open", async () => {
+    const { getQueue, syncEngine } = await renderEditForm();
+    await fillField("Notes", "Garden ceremony");
+    await receiveRecords(syncEngine, buildPricedRecords());
+
+    await pressButton("Save booking");
+
+    expect(getQueue().map(({ payload }) => payload)).toEqual([{ notes: "Garden ceremony" }]);
   });
 
   it("closes an unchanged form without queueing anything", async () => {

@@ -4,20 +4,16 @@ import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { usePanelNavigation } from "@/app/navigation/routes";
-import { BookingCard } from "@/app/panel/bookings/components/BookingCard";
-import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
 import { SectionTitle } from "@/components/SectionTitle";
 import { TextButton } from "@/components/TextButton";
-import { useNow, useToday } from "@/contexts/clock";
+import { useNow } from "@/contexts/clock";
 import { usePermissions } from "@/contexts/membership";
 import { useTable } from "@/contexts/store";
-import { useFormatters } from "@/contexts/useFormatters";
-import type { Booking } from "@/lib/api/types";
 import { listComingUp } from "@/lib/availability/comingUp";
-import { getMonth, getYear } from "@/lib/months";
+import { DatedBookingCard } from "@/app/panel/bookings/components/DatedBookingCard";
 
 export function ComingUp({ hallId }: { hallId: string | null }): ReactNode {
   const { t } = useTranslation();
@@ -30,7 +26,7 @@ export function ComingUp({ hallId }: { hallId: string | null }): ReactNode {
     <>
       <SectionTitle title={t("calendar.comingUp.title")} isInset />
       {nextBookings.map((booking) => (
-        <UpcomingBookingCard key={booking.id} booking={booking} />
+        <DatedBookingCard key={booking.id} booking={booking} />
       ))}
       {nextBookings.length === 0 ? (
         <NoBookingsCard isFirstUse={bookings.size === 0} />
@@ -41,26 +37,6 @@ export function ComingUp({ hallId }: { hallId: string | null }): ReactNode {
         />
       )}
     </>
-  );
-}
-
-/** The list has no month headings, so a card names its month and year unless they are the current ones. */
-function UpcomingBookingCard({ booking }: { booking: Booking }): ReactNode {
-  const { formatDate } = useFormatters();
-  const today = useToday();
-  const { date } = booking;
-  return (
-    <BookingCard
-      booking={booking}
-      date={getMonth(date) === getMonth(today) ? undefined : date}
-      footer={
-        getYear(date) !== getYear(today) && (
-          <AppText variant="label" color="secondaryText">
-            {formatDate(date, "weekdayDate")}
-          </AppText>
-        )
-      }
-    />
   );
 }
 

@@ -2,13 +2,12 @@ import CalendarX from "lucide-react-native/icons/calendar-x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { BookingCard } from "@/app/panel/bookings/components/BookingCard";
 import { AppText } from "@/components/AppText";
 import { Banner } from "@/components/Banner";
 import { ScrollIntoView } from "@/components/ScrollIntoView";
 import type { Booking } from "@/lib/api/types";
 
-import { useSlotDetails } from "../useSlotDetails";
+import { DatedBookingCard } from "@/app/panel/bookings/components/DatedBookingCard";
 
 const MAX_VISIBLE_COUNT = 20;
 
@@ -35,7 +34,7 @@ export function BlockingBookings({ bookings, advice }: BlockingBookingsProps): R
         />
       </ScrollIntoView>
       {bookings.slice(0, MAX_VISIBLE_COUNT).map((booking) => (
-        <BlockingBookingCard key={booking.id} booking={booking} />
+        <DatedBookingCard key={booking.id} booking={booking} />
       ))}
       {hiddenCount > 0 && (
         <AppText variant="label" color="secondaryText" align="center">
@@ -44,8 +43,4 @@ export function BlockingBookings({ bookings, advice }: BlockingBookingsProps): R
       )}
     </>
   );
-}
-
-function BlockingBookingCard({ booking }: { booking: Booking }): ReactNode {
-  return <BookingCard booking={booking} date={booking.date} details={useSlotDetails(booking)} />;
 }
