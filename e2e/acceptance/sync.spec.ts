@@ -126,10 +126,10 @@ test("another phone's edit does not overwrite an open form, nor the form that ed
   await openApp(page, owner);
   await openBooking(page, "Çağrı Şen");
   await page
-    .getByRole("button", { name: t("common.edit") })
+    .getByRole("button", { name: t("bookings.actions.edit") })
     .first()
     .click();
-  await getField(page, t("bookingForm.notes")).fill("No fireworks");
+  await getField(page, t("common.notes")).fill("No fireworks");
   const livePull = page.waitForResponse(/\/sync\?/);
 
   await createMemberApiClient(staff).PATCH("/bookings/{id}", {

@@ -21,7 +21,7 @@ test("new booking of the owner", async ({ page, saveScreenshot }) => {
   await saveScreenshot("booking-form");
 
   await getField(page, t("payments.price.deposit")).fill("80000");
-  await getField(page, t("bookingForm.notes")).click();
+  await getField(page, t("common.notes")).click();
   await saveScreenshot("booking-form-price");
 });
 

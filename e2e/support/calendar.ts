@@ -19,7 +19,7 @@ export function getMonthOption(page: Page, date: string) {
 }
 
 export function getMonthButton(page: Page) {
-  return getButton(page, new RegExp(`^${t("calendar.chooseMonth")}: `));
+  return getButton(page, new RegExp(`^${t("common.monthPicker.title")}: `));
 }
 
 /** Moves the Calendar to the month of `date`. */
@@ -30,7 +30,7 @@ export async function showMonth(page: Page, date: string) {
   for (let index = 0; index < Math.abs(yearOffset); index++) {
     await getButton(
       page,
-      t(yearOffset > 0 ? "calendar.nextYear" : "calendar.previousYear"),
+      t(yearOffset > 0 ? "common.monthPicker.nextYear" : "common.monthPicker.previousYear"),
     ).click();
   }
   await getMonthOption(page, date).click();

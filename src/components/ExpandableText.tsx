@@ -8,7 +8,10 @@ import { Column, Row } from "./layout";
 const MAX_UNCOLLAPSED_LENGTH = 240;
 const COLLAPSED_LINE_COUNT = 3;
 
-interface ExpandableTextProps extends Pick<ComponentProps<typeof AppText>, "variant" | "color"> {
+interface ExpandableTextProps extends Pick<
+  ComponentProps<typeof AppText>,
+  "variant" | "color" | "selectable"
+> {
   text: string;
 }
 
@@ -24,7 +27,7 @@ export function ExpandableText({ text, ...textProps }: ExpandableTextProps): Rea
       </AppText>
       {isCollapsed && (
         <Row>
-          <TextButton label={t("clients.showAllNotes")} onPress={() => setIsExpanded(true)} />
+          <TextButton label={t("common.showAll")} onPress={() => setIsExpanded(true)} />
         </Row>
       )}
     </Column>

@@ -44,3 +44,13 @@ export function buildCountSchema(maximum: number): z.ZodType<number, string> {
         .max(maximum, buildErrorOption("too_large", maximum)),
     );
 }
+
+/** Reads an empty field as null, and any other text with `schema`. */
+export function buildOptionalSchema<Output>(
+  schema: z.ZodType<Output, string>,
+): z.ZodType<Output | null, string> {
+  return z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(schema.nullable());
+}

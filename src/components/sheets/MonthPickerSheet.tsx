@@ -50,10 +50,10 @@ export function MonthPickerSheet({
   }
 
   return (
-    <Sheet title={t("calendar.chooseMonth")} footer={footer} onClose={hideDialog}>
+    <Sheet title={t("common.monthPicker.title")} footer={footer} onClose={hideDialog}>
       <Pager
-        previousLabel={t("calendar.previousYear")}
-        nextLabel={t("calendar.nextYear")}
+        previousLabel={t("common.monthPicker.previousYear")}
+        nextLabel={t("common.monthPicker.nextYear")}
         hasPrevious={pageStart !== minimumMonth}
         hasNext={!months.includes(latestMonth)}
         onStep={(step) => setPageStart(addMonths(pageStart, step * MONTHS_PER_YEAR))}

@@ -16,7 +16,6 @@ export const bookingForm = {
   status: "Status",
   optionExpiry: "Option held until",
   optionExpiryHint: "Unless confirmed, it ends at 23:59 that day.",
-  notes: "Notes",
   notesPlaceholder: "Ceremony time, seating, special requests…",
   saveBooking: "Save booking",
   saveOption: "Save option",

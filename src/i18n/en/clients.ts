@@ -13,8 +13,6 @@ export const clients = {
   name: "Client name",
   phone: "Phone",
   noPhone: "No phone number",
-  notes: "Notes",
-  showAllNotes: "Show all",
   call: "Call",
   callClient: "Call {{name}}",
   message: "Message",
@@ -58,7 +56,8 @@ export const clients = {
     inProgress: "Erasing…",
     done: "Personal data erased",
     unsyncedTitle: "This client has changes that aren’t synced",
-    unsyncedMessage: "Send or discard them first, so that no details come back afterwards.",
+    unsyncedMessage:
+      "They could bring the client’s details back. Wait until they are sent, or discard them, then erase again.",
     showUnsynced: "Show these changes",
   },
 };

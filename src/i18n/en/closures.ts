@@ -15,7 +15,6 @@ export const closures = {
     sessions: "Closed sessions",
     hint: "These can’t be booked and aren’t shared as free.",
     reason: "Reason",
-    reasonPlaceholder: "Type or choose a reason",
     blockedAdvice: "Choose other days, or first move or cancel what is booked.",
     save: "Close these days",
     saved: "Closed for bookings",

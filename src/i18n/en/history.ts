@@ -24,7 +24,7 @@ export const history = {
     price_changed: "Price or due date set",
     payment_added: "Payment received",
     refund_added: "Refund paid",
-    payment_voided: "Receipt voided",
+    payment_voided: "Payment entry voided",
   },
   field: {
     status: "Status",
@@ -37,7 +37,7 @@ export const history = {
     packageId: "Package",
     optionExpiresAt: "Option until",
     totalAmount: "Total",
-    nextDueDate: "Next due date",
+    nextDueDate: "Next payment due",
     amount: "Amount",
     kind: "Kind",
     method: "Method",

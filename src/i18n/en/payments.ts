@@ -26,8 +26,6 @@ export const payments = {
     on: "Due {{date}}",
     today: "Due today",
     atEvent: "Due on event day",
-    inDays_one: "In {{count}} day",
-    inDays_other: "In {{count}} days",
     late_one: "{{count}} day late",
     late_other: "{{count}} days late",
     overdueCount: "{{count}} overdue",

@@ -13,10 +13,8 @@ export const waitlist = {
   openClient: "Client details",
   entryActions: "Actions for {{name}}",
   form: {
-    eventType: "Event",
     guestCount: "Guests",
     optional: "Optional",
-    notes: "Notes",
     notesPlaceholder: "Other dates that would suit them…",
     hint: "The team is notified if this session becomes free. Nobody is booked automatically.",
     notOffered: "The hall no longer offers this session.",

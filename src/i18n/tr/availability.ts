@@ -40,7 +40,7 @@ export const availability: typeof english = {
     refusedTitle: "Bu rezervasyon taşınamıyor",
     confirmTitle: "Rezervasyon taşınsın mı?",
     confirmMessage: "Bilgileri ve hatırlatmaları da birlikte taşınır.",
-    shortenedOptionMessage: "Opsiyon artık etkinlik günü sona erecek.",
+    shortenedOptionMessage: "Opsiyon artık organizasyon günü sona erecek.",
     from: "Şu anki tarih",
     to: "Yeni tarih",
     confirm: "Rezervasyonu taşı",

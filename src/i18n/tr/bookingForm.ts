@@ -18,7 +18,6 @@ export const bookingForm: typeof english = {
   status: "Durum",
   optionExpiry: "Opsiyon bitiş tarihi",
   optionExpiryHint: "Kesinleşmezse o günün sonunda seans boşa çıkar.",
-  notes: "Notlar",
   notesPlaceholder: "Nikâh saati, masa düzeni, özel istekler…",
   saveBooking: "Kaydet",
   saveOption: "Opsiyonu kaydet",

@@ -8,7 +8,7 @@ export const bookings: typeof english = {
     days: "{{count}} gün kaldı",
   },
   list: {
-    search: "İsim veya telefonla ara",
+    search: "Ad veya telefonla ara",
     add: "Yeni rezervasyon",
     filter: {
       all: "Tümü",
@@ -26,23 +26,18 @@ export const bookings: typeof english = {
     noResultsMessage: "Yazımı kontrol edin ya da numaranın bir kısmını deneyin.",
     emptyFilterTitle: "Bu filtrede kayıt yok",
     emptyFilterMessage: "Durumu farklı olan rezervasyonlar var.",
-    showAll: "Tümünü göster",
   },
   detail: {
     title: "Rezervasyon",
-    inDays: "{{count, number}} gün sonra",
-    daysAgo_one: "Dün",
-    daysAgo_other: "{{count, number}} gün önce",
     heldUntil: "Opsiyon bitişi: {{instant}}",
     heldMessage: "Kesinleşmezse seans boşa çıkar.",
     expiredTitle: "Opsiyonun süresi doldu",
     cancelledTitle: "Bu rezervasyon iptal edildi",
     reason: "Neden: {{reason}}",
     failedChange: "Bu rezervasyondaki bir değişiklik gönderilemedi",
-    notes: "Notlar",
     sendOffer: "Teklif gönder",
     contract: "Sözleşme",
-    move: "Tarih değiştir",
+    move: "Tarihi taşı",
   },
   actions: {
     confirm: "Kesinleştir",
@@ -76,7 +71,6 @@ export const bookings: typeof english = {
     title: "İptal edilsin mi?",
     message: "Seans boşa çıkar. Başkasına verilmediği sürece rezervasyonu yeniden açabilirsiniz.",
     reason: "İptal nedeni",
-    reasonPlaceholder: "Yazın ya da aşağıdan seçin",
     reasons: {
       changedMind: "Müşteri vazgeçti",
       postponed: "Ertelendi",

@@ -15,8 +15,6 @@ export const clients: typeof english = {
   name: "Müşteri adı",
   phone: "Telefon",
   noPhone: "Telefon numarası yok",
-  notes: "Notlar",
-  showAllNotes: "Tümünü göster",
   call: "Ara",
   callClient: "Ara: {{name}}",
   message: "Mesaj yaz",
@@ -51,7 +49,7 @@ export const clients: typeof english = {
     title: "Veriler silinsin mi?",
     message: "{{name}} tüm ekibin kayıtlarından silinecek. Bu işlem geri alınamaz.",
     erasedTitle: "Silinecekler",
-    erasedItems: "Ad, telefon, notlar, gerekçeler, bekleme kayıtları ve teklif bağlantıları",
+    erasedItems: "Ad, telefon, notlar, iptal nedenleri, bekleme kayıtları ve teklif bağlantıları",
     keptTitle: "İsimsiz saklanacaklar",
     keptItems: "Rezervasyonlar, tutarlar ve tahsilatlar",
     upcomingWarning_one: "Yaklaşan {{count}} rezervasyon iletişim bilgisi olmadan takvimde kalır.",
@@ -61,7 +59,8 @@ export const clients: typeof english = {
     inProgress: "Siliniyor…",
     done: "Kişisel veriler silindi",
     unsyncedTitle: "Bu müşterinin gönderilmemiş değişiklikleri var",
-    unsyncedMessage: "Bilgilerin sonradan geri gelmemesi için önce bunları gönderin ya da silin.",
+    unsyncedMessage:
+      "Bu değişiklikler müşterinin bilgilerini geri getirebilir. Gönderilmelerini bekleyin ya da onları silin, sonra tekrar deneyin.",
     showUnsynced: "Değişiklikleri göster",
   },
 };

@@ -17,7 +17,6 @@ export const closures: typeof english = {
     sessions: "Kapalı seanslar",
     hint: "Bu seanslara rezervasyon alınmaz, boş olarak paylaşılmaz.",
     reason: "Neden",
-    reasonPlaceholder: "Yazın ya da aşağıdan seçin",
     blockedAdvice: "Başka günler seçin ya da önce rezervasyonları taşıyın veya iptal edin.",
     save: "Bu günleri kapat",
     saved: "Rezervasyona kapatıldı",

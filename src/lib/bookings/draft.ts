@@ -1,5 +1,5 @@
 import type { Booking } from "@/lib/api/types";
-import type { Slot } from "@/lib/availability/slots";
+import { isSameSlot, type Slot } from "@/lib/availability/slots";
 import type { Tables } from "@/lib/sync/tables";
 
 import { getEffectiveStatus } from "./status";
@@ -20,11 +20,7 @@ export interface DraftContext {
 }
 
 export function hasNewSlot(slot: Slot, { initialBooking }: DraftContext): boolean {
-  return (
-    slot.hallId !== initialBooking?.hallId ||
-    slot.date !== initialBooking.date ||
-    slot.session !== initialBooking.session
-  );
+  return !initialBooking || !isSameSlot(slot, initialBooking);
 }
 
 export function isReinstatement(

@@ -116,7 +116,7 @@ export function BookingFormScreen({
           <FormTextField
             control={form.control}
             name="notes"
-            label={t("bookingForm.notes")}
+            label={t("common.notes")}
             placeholder={t("bookingForm.notesPlaceholder")}
             multiline
           />

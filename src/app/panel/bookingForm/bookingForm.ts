@@ -9,13 +9,15 @@ import { HALL_SESSIONS } from "@/lib/availability/slots";
 import type { DraftContext } from "@/lib/bookings/draft";
 import { EVENT_TYPES } from "@/lib/bookings/eventTypes";
 import { findSlotConflict, listDraftErrors } from "@/lib/bookings/validation";
-import { buildCountSchema, buildErrorOption, notesSchema } from "@/lib/validation";
+import {
+  buildCountSchema,
+  buildErrorOption,
+  buildOptionalSchema,
+  notesSchema,
+} from "@/lib/validation";
 
 /** An empty field gives null. `listDraftErrors` decides whether that is allowed. */
-export const guestCountSchema = z
-  .string()
-  .transform((text) => (text.trim() === "" ? null : text))
-  .pipe(buildCountSchema(MAX_CAPACITY).nullable());
+export const guestCountSchema = buildOptionalSchema(buildCountSchema(MAX_CAPACITY));
 
 const fieldsSchema = z.object({
   client: clientChoiceSchema,

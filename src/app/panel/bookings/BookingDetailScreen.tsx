@@ -20,8 +20,8 @@ import type { Booking } from "@/lib/api/types";
 import { ActionTiles } from "./components/ActionTiles";
 import { BookingSummaryCard } from "./components/BookingSummaryCard";
 import { FailedChangeBanner } from "./components/FailedChangeBanner";
-import { NotesCard } from "./components/NotesCard";
 import { useBookingActions } from "./useBookingActions";
+import { NotesCard } from "@/components/NotesCard";
 
 export function BookingDetailScreen({
   route,

@@ -20,7 +20,7 @@ import { buildStatusChange } from "@/lib/bookings/changes";
 import { joinDetails } from "@/lib/text";
 import { notesSchema } from "@/lib/validation";
 
-import { CancellationReasonField } from "./components/CancellationReasonField";
+import { ReasonField } from "@/components/forms/ReasonField";
 
 export function CancelBookingSheet({
   route,
@@ -89,16 +89,11 @@ function CancellationForm({ booking, onClose }: CancellationFormProps): ReactNod
           />
         )}
       />
-      <Controller
+      <ReasonField
         control={control}
         name="cancellationReason"
-        render={({ field, fieldState }) => (
-          <CancellationReasonField
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
+        label={t("bookings.cancel.reason")}
+        commonReasons={Object.values(t("bookings.cancel.reasons", { returnObjects: true }))}
       />
     </Sheet>
   );

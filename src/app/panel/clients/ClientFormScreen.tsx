@@ -99,7 +99,7 @@ export function ClientFormScreen({ route, navigation }: PanelScreenProps<"Client
           <FormTextField
             control={control}
             name="notes"
-            label={t("clients.notes")}
+            label={t("common.notes")}
             placeholder={t("clients.form.notesPlaceholder")}
             multiline
           />

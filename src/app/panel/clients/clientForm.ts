@@ -3,15 +3,11 @@ import { z } from "zod";
 import type { Client } from "@/lib/api/types";
 import { formatPhone } from "@/lib/phones";
 import { type Change, pickChangedFields } from "@/lib/sync/changes";
-import { nameSchema, notesSchema, phoneSchema } from "@/lib/validation";
+import { buildOptionalSchema, nameSchema, notesSchema, phoneSchema } from "@/lib/validation";
 
 export type ClientFormValues = Record<"name" | "phone" | "notes", string>;
 
-const optionalPhoneSchema = z
-  .string()
-  .transform((text) => text.trim() || null)
-  .pipe(phoneSchema.nullable())
-  .transform((phone) => phone ?? "");
+const optionalPhoneSchema = buildOptionalSchema(phoneSchema).transform((phone) => phone ?? "");
 
 /** Only a client who was imported without a phone may be saved without one. */
 export function buildClientFormSchema(

@@ -20,7 +20,8 @@ import { listBookingsInClosure } from "@/lib/closures/blockingBookings";
 
 import { buildClosureFormValues, closureFormSchema, type ClosureFormValues } from "./closureForm";
 import { ClosurePeriodFields } from "./components/ClosurePeriodFields";
-import { ClosureReasonField } from "./components/ClosureReasonField";
+import { ReasonField } from "@/components/forms/ReasonField";
+import { Card } from "@/components/Card";
 
 export function ClosureFormScreen({
   route,
@@ -78,7 +79,14 @@ export function ClosureFormScreen({
       <ScreenScroll>
         {!isRefused && <RejectionBanner change={rejectedChange} />}
         <ClosurePeriodFields control={control} />
-        <ClosureReasonField control={control} />
+        <Card>
+          <ReasonField
+            control={control}
+            name="reason"
+            label={t("closures.form.reason")}
+            commonReasons={Object.values(t("closures.reasons", { returnObjects: true }))}
+          />
+        </Card>
         {isRefused && (
           <BlockingBookings bookings={blockingBookings} advice={t("closures.form.blockedAdvice")} />
         )}

@@ -18,15 +18,9 @@ import type { PaymentOutput } from "./paymentForm";
 import { useMoneySummary } from "./useMoneySummary";
 import { usePaymentForm } from "./usePaymentForm";
 
-function isRefundChange(change: PendingChange | undefined): boolean {
-  return (
-    change?.entity === "payments" && change.op === "create" && change.payload.kind === "refund"
-  );
-}
-
 export function PaymentFormSheet({ route }: PanelScreenProps<"PaymentForm">): ReactNode {
   const rejectedChange = useRejectedChange(route.params.rejectedChangeId);
-  const { bookingId, isRefund = isRefundChange(rejectedChange) } = route.params;
+  const { bookingId, isRefund = false } = route.params;
   const booking = useTable("bookings").get(bookingId);
   if (!booking) return <MissingRecordSheet />;
   return <PaymentEntry booking={booking} isRefund={isRefund} rejectedChange={rejectedChange} />;

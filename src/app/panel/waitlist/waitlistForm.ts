@@ -7,7 +7,7 @@ import {
 } from "@/app/panel/clients/clientChoice";
 import type { EventType, WaitlistEntry } from "@/lib/api/types";
 import { EVENT_TYPES } from "@/lib/bookings/eventTypes";
-import { buildCountSchema, notesSchema } from "@/lib/validation";
+import { buildCountSchema, buildOptionalSchema, notesSchema } from "@/lib/validation";
 import type { Tables } from "@/lib/sync/tables";
 
 export interface WaitlistFormInput {
@@ -27,10 +27,7 @@ export function buildWaitlistFormSchema(
   return z.object({
     client: clientChoiceSchema,
     eventType: z.enum(EVENT_TYPES),
-    guestCount: z
-      .string()
-      .transform((text) => text.trim() || null)
-      .pipe(buildCountSchema(capacity).nullable()),
+    guestCount: buildOptionalSchema(buildCountSchema(capacity)),
     notes: notesSchema,
   });
 }

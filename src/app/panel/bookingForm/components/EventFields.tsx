@@ -4,13 +4,12 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/AppText";
 import { FieldRow } from "@/components/forms/FieldRow";
-import { SelectField } from "@/components/forms/SelectField";
 import { FormTextField } from "@/components/forms/TextField";
 import { useTable } from "@/contexts/store";
 import { useFormatters } from "@/contexts/useFormatters";
-import { EVENT_TYPES } from "@/lib/bookings/eventTypes";
 
 import type { BookingForm } from "../bookingForm";
+import { EventTypeField } from "./EventTypeField";
 
 export function EventFields({ form: { control } }: { form: BookingForm }): ReactNode {
   const { t } = useTranslation();
@@ -20,12 +19,7 @@ export function EventFields({ form: { control } }: { form: BookingForm }): React
 
   return (
     <FieldRow>
-      <SelectField
-        label={t("bookingForm.eventType")}
-        options={EVENT_TYPES.map((value) => ({ value, label: t(`common.eventType.${value}`) }))}
-        value={eventType.value}
-        onChange={eventType.onChange}
-      />
+      <EventTypeField value={eventType.value} onChange={eventType.onChange} />
       <FormTextField
         control={control}
         name="guestCount"

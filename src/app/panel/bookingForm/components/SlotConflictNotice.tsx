@@ -56,7 +56,7 @@ export function SlotConflictNotice({
         tone={conflict.status === "option" ? "option" : "danger"}
         icon={TriangleAlert}
         title={t(`bookingForm.conflict.${conflict.status}`)}
-        message={cause || undefined}
+        message={cause}
       />
       <AlternativeChips
         slots={listAlternativeSlots(tables, { date, session, guestCount }, now)}

@@ -1,4 +1,3 @@
-import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -24,6 +23,7 @@ import { BookingStatusBadge } from "./BookingStatusBadge";
 import { StatusBanner } from "./StatusBanner";
 import { StyleSheet } from "react-native";
 import { SyncBadge } from "@/app/panel/sync/components/SyncBadge";
+import { describeDayOffset } from "@/i18n/describeDayOffset";
 
 export function BookingSummaryCard({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ export function BookingSummaryCard({ booking }: { booking: Booking }): ReactNode
   const { clientId } = booking;
   const title = joinDetails([
     t(`common.eventType.${booking.eventType}`),
-    status !== "cancelled" && describeDayOffset(dayOffset, t),
+    status !== "cancelled" && describeDayOffset(dayOffset),
   ]);
 
   return (
@@ -62,12 +62,6 @@ export function BookingSummaryCard({ booking }: { booking: Booking }): ReactNode
       />
     </Card>
   );
-}
-
-function describeDayOffset(dayOffset: number, t: TFunction): string {
-  if (dayOffset < 0) return t("bookings.detail.daysAgo", { count: -dayOffset });
-  if (dayOffset === 0) return t("common.today");
-  return dayOffset === 1 ? t("common.tomorrow") : t("bookings.detail.inDays", { count: dayOffset });
 }
 
 const styles = StyleSheet.create({

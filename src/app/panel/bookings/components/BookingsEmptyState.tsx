@@ -42,7 +42,7 @@ export function BookingsEmptyState({
       icon={ListFilter}
       title={t("bookings.list.emptyFilterTitle")}
       message={t("bookings.list.emptyFilterMessage")}
-      action={{ label: t("bookings.list.showAll"), variant: "secondary", onPress: onShowAll }}
+      action={{ label: t("common.showAll"), variant: "secondary", onPress: onShowAll }}
     />
   );
 }

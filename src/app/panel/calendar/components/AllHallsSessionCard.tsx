@@ -15,7 +15,8 @@ import type { SessionSummary } from "@/lib/availability/sessionSummary";
 import { getSlotState, type SlotStatus } from "@/lib/availability/slots";
 import { listActiveHalls } from "@/lib/halls";
 
-import { SessionHeader, SlotStatusBadge } from "./SessionHeader";
+import { SessionHeader } from "./SessionHeader";
+import { SlotStatusBadge } from "@/components/SlotStatusBadge";
 
 interface AllHallsSessionCardProps {
   date: string;

@@ -39,7 +39,7 @@ export function MonthBar({ month, hasNext, onChange }: MonthBarProps): ReactNode
   return (
     <Row gap={0} style={styles.bar}>
       <Touchable
-        aria-label={`${t("calendar.chooseMonth")}: ${title}`}
+        aria-label={`${t("common.monthPicker.title")}: ${title}`}
         onPress={() => showDialog(<MonthPickerSheet selectedMonth={month} onSelect={onChange} />)}
         style={styles.monthButton}
       >

@@ -16,7 +16,7 @@ import { useNow } from "@/contexts/clock";
 import { useFormatters } from "@/contexts/useFormatters";
 import type { Booking } from "@/lib/api/types";
 import { isOptionExpiring } from "@/lib/bookings/status";
-import { joinDetails } from "@/lib/text";
+import { EventCaption } from "@/app/panel/bookings/components/EventCaption";
 
 export function SlotBooking({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();
@@ -37,18 +37,13 @@ export function SlotBooking({ booking }: { booking: Booking }): ReactNode {
           <AppText variant="subheading" numberOfLines={2}>
             {clientName}
           </AppText>
-          <AppText variant="caption" color="secondaryText">
-            {joinDetails([
-              t(`common.eventType.${eventType}`),
-              guestCount !== null && t("common.guestCount", { count: guestCount }),
-            ])}
-          </AppText>
+          <EventCaption eventType={eventType} guestCount={guestCount} />
         </Column>
         <Icon icon={ChevronRight} size={18} />
       </Row>
       {status === "option" && optionExpiresAt !== null && (
         <AppText variant="label" color={isExpiring ? "danger" : "optionText"}>
-          {t("calendar.day.optionExpiry", { expiry: formatInstant(optionExpiresAt, "dayMonth") })}
+          {t("bookings.detail.heldUntil", { instant: formatInstant(optionExpiresAt, "dayMonth") })}
         </AppText>
       )}
       <BookingAmounts booking={booking} />

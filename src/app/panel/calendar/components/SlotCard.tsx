@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { usePanelNavigation } from "@/app/navigation/routes";
 import { SyncBadge } from "@/app/panel/sync/components/SyncBadge";
@@ -14,8 +13,10 @@ import type { HallClosure } from "@/lib/api/types";
 import { getSlotState, type Slot } from "@/lib/availability/slots";
 
 import { FreeSlotActions } from "./FreeSlotActions";
-import { SessionHeader, SlotStatusBadge } from "./SessionHeader";
+import { SessionHeader } from "./SessionHeader";
 import { SlotBooking } from "./SlotBooking";
+import { SlotStatusBadge } from "@/components/SlotStatusBadge";
+import { formatClosurePeriod } from "@/lib/closures/closures";
 
 export function SlotCard({ slot }: { slot: Slot }): ReactNode {
   const state = getSlotState(useTables(), slot, useNow());
@@ -34,15 +35,13 @@ export function SlotCard({ slot }: { slot: Slot }): ReactNode {
 }
 
 function ClosureRow({ closure }: { closure: HallClosure }): ReactNode {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatters();
+  const { language } = useFormatters();
   const navigation = usePanelNavigation();
   const { canManageBusiness } = usePermissions();
-  const dates = [...new Set([closure.dateFrom, closure.dateTo])];
   return (
     <ListRow
-      title={closure.reason || t("calendar.day.closedWithoutReason")}
-      subtitle={dates.map((date) => formatDate(date, "shortDate")).join(" – ")}
+      title={closure.reason}
+      subtitle={formatClosurePeriod(closure, language)}
       onPress={canManageBusiness ? () => navigation.replace("Closures") : undefined}
     />
   );

@@ -6,14 +6,13 @@ import { AppText } from "@/components/AppText";
 import { Avatar } from "@/components/Avatar";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
-import { ExpandableText } from "@/components/ExpandableText";
-import { SectionTitle } from "@/components/SectionTitle";
 import { Column, Row } from "@/components/layout";
 import { spacing } from "@/constants/theme";
 import type { Client } from "@/lib/api/types";
 import { formatPhone } from "@/lib/phones";
 
 import { useContactActions } from "../useContactActions";
+import { NotesCard } from "@/components/NotesCard";
 
 export function ClientProfile({ client }: { client: Client }): ReactNode {
   const { t } = useTranslation();
@@ -39,12 +38,7 @@ export function ClientProfile({ client }: { client: Client }): ReactNode {
           </Row>
         )}
       </Card>
-      {client.notes !== "" && (
-        <Card>
-          <SectionTitle title={t("clients.notes")} />
-          <ExpandableText text={client.notes} />
-        </Card>
-      )}
+      <NotesCard notes={client.notes} />
     </>
   );
 }

@@ -19,6 +19,7 @@ import { buildMessageUrl } from "@/lib/phones";
 import { joinDetails } from "@/lib/text";
 
 import { buildReminderMessage } from "../reminderMessage";
+import { describeDayOffset } from "@/i18n/describeDayOffset";
 
 export function DueCard({ due }: { due: Due }): ReactNode {
   const { t } = useTranslation();
@@ -29,10 +30,8 @@ export function DueCard({ due }: { due: Due }): ReactNode {
 
   function describeTiming(): string {
     if (isOverdue) return t("payments.due.late", { count: -dayCount });
-    if (dayCount === 0) return t("common.today");
-    if (dayCount === 1) return t("common.tomorrow");
-    if (nextDueDate === null) return t("payments.due.atEvent");
-    return t("payments.due.inDays", { count: dayCount });
+    if (nextDueDate === null && dayCount > 1) return t("payments.due.atEvent");
+    return describeDayOffset(dayCount);
   }
 
   return (

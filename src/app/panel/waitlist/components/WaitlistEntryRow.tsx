@@ -10,9 +10,9 @@ import { IconButton } from "@/components/IconButton";
 import { TextButton } from "@/components/TextButton";
 import { Column, Row } from "@/components/layout";
 import { spacing } from "@/constants/theme";
-import { joinDetails } from "@/lib/text";
 
 import { type EntryOptions, useEntryActions } from "../useEntryActions";
+import { EventCaption } from "@/app/panel/bookings/components/EventCaption";
 
 export function WaitlistEntryRow(options: EntryOptions): ReactNode {
   const { t } = useTranslation();
@@ -26,12 +26,7 @@ export function WaitlistEntryRow(options: EntryOptions): ReactNode {
         <AppText variant="bodyStrong" numberOfLines={2}>
           {name}
         </AppText>
-        <AppText variant="caption" color="secondaryText">
-          {joinDetails([
-            t(`common.eventType.${eventType}`),
-            guestCount !== null && t("common.guestCount", { count: guestCount }),
-          ])}
-        </AppText>
+        <EventCaption eventType={eventType} guestCount={guestCount} />
         {notes !== "" && <ExpandableText text={notes} variant="caption" />}
         <Row>
           <SyncBadge recordId={id} />

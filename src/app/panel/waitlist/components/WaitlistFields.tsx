@@ -6,11 +6,10 @@ import { ClientPicker } from "@/app/panel/clients/components/ClientPicker";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { FieldRow } from "@/components/forms/FieldRow";
-import { SelectField } from "@/components/forms/SelectField";
 import { FormTextField } from "@/components/forms/TextField";
-import { EVENT_TYPES } from "@/lib/bookings/eventTypes";
 
 import type { WaitlistFormInput, WaitlistFormOutput } from "../waitlistForm";
+import { EventTypeField } from "@/app/panel/bookingForm/components/EventTypeField";
 
 interface WaitlistFieldsProps {
   control: Control<WaitlistFormInput, unknown, WaitlistFormOutput>;
@@ -29,12 +28,7 @@ export function WaitlistFields({ control }: WaitlistFieldsProps): ReactNode {
       />
       <Card>
         <FieldRow>
-          <SelectField
-            label={t("waitlist.form.eventType")}
-            options={EVENT_TYPES.map((value) => ({ value, label: t(`common.eventType.${value}`) }))}
-            value={eventType.field.value}
-            onChange={eventType.field.onChange}
-          />
+          <EventTypeField value={eventType.field.value} onChange={eventType.field.onChange} />
           <FormTextField
             control={control}
             name="guestCount"
@@ -46,7 +40,7 @@ export function WaitlistFields({ control }: WaitlistFieldsProps): ReactNode {
         <FormTextField
           control={control}
           name="notes"
-          label={t("waitlist.form.notes")}
+          label={t("common.notes")}
           placeholder={t("waitlist.form.notesPlaceholder")}
           multiline
         />

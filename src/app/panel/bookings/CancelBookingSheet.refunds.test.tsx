@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
-import { CancelBookingSheet } from "@/app/panel/bookings/CancelBookingSheet";
 import { fillField, pressButton, pressControl } from "@test/interactions";
 import { buildPricedRecords } from "@test/moneyRecords";
 import { BOOKING_ID } from "@test/records";
 import { renderScreen } from "@test/renderScreen";
+import { CancelBookingSheet } from "./CancelBookingSheet";
 
 const CANCELLATION = { entity: "bookings" };
 const DECISION = { entity: "bookingMoney", payload: { isRefundDecided: true } };
@@ -14,11 +14,12 @@ function renderCancelSheet(records = buildPricedRecords()) {
 }
 
 it("requires a choice while the booking holds money", async () => {
-  await renderCancelSheet();
+  const { getQueue } = await renderCancelSheet();
 
   await pressButton("Cancel booking");
 
   expect(screen.getByRole("alert")).toHaveTextContent("Choose what is refunded.");
+  expect(getQueue()).toEqual([]);
 });
 
 it("queues only the decision when nothing is refunded", async () => {
