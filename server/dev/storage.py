@@ -76,8 +76,9 @@ def open_memory_storage() -> Iterator[Storage]:
         yield Storage(
             database_url=MEMORY_DATABASE_URL,
             database=Database(
-                shared_sessionmaker,
-                shared_sessionmaker,
+                read_sessionmaker=shared_sessionmaker,
+                write_sessionmaker=shared_sessionmaker,
+                autocommit_sessionmaker=shared_sessionmaker,
                 discard_query_plans=lambda db_session: None,
             ),
             change_notifier=InProcessChangeNotifier(),

@@ -1,5 +1,6 @@
 """Builds the real dependencies from the environment, for the server and the CLI."""
 
+import gc
 import sys
 from typing import NoReturn, TypeVar
 
@@ -16,6 +17,8 @@ from telli.live.postgres_notifier import PostgresChangeNotifier
 from telli.mail.smtp_mailer import SmtpMailer
 from telli.push.gorush_gateway import GorushPushGateway
 from telli.settings import DatabaseSettings, Settings
+
+ALLOCATIONS_PER_COLLECTION = 50_000
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 
@@ -73,3 +76,10 @@ def build_app_context() -> AppContext:
         push_gateway=GorushPushGateway(settings, database) if settings.push_relay_url else None,
         change_notifier=PostgresChangeNotifier(settings.database_url),
     )
+
+
+def configure_garbage_collector() -> None:
+    """By default a response of thousands of rows triggers repeated scans of the whole heap."""
+    gc.collect()
+    gc.freeze()
+    gc.set_threshold(ALLOCATIONS_PER_COLLECTION)

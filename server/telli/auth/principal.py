@@ -42,7 +42,7 @@ def authenticate_token(context: AppContext, token: str) -> Principal:
         "auth_session_id": claims.auth_session_id,
         "used_after": now - AUTH_SESSION_IDLE_TIMEOUT,
     }
-    with context.database.write_sessionmaker.begin() as db_session:
+    with context.database.autocommit_sessionmaker.begin() as db_session:
         row = db_session.execute(PRINCIPAL_STATEMENT, parameters).first()
         if row is None:
             raise DomainError(ErrorCode.UNAUTHENTICATED, "the auth session has ended")

@@ -1,3 +1,4 @@
+import operator
 from typing import Annotated
 from uuid import UUID
 
@@ -7,9 +8,8 @@ from telli.auth.access import AnyMember, BookingCreator
 from telli.bookings import service
 from telli.bookings.models import Booking
 from telli.bookings.permissions import require_update_permissions
-from telli.bookings.queries import select_matching_bookings
 from telli.bookings.schemas import BookingCreate, BookingQuery, BookingRecord, BookingUpdate
-from telli.tenancy.pagination import Page, fetch_page
+from telli.tenancy.pagination import Filter, Page, fetch_page
 from telli.tenancy.records import get_record
 
 router = APIRouter(prefix="/bookings", tags=["bookings"])
@@ -19,8 +19,13 @@ router = APIRouter(prefix="/bookings", tags=["bookings"])
 def list_bookings(
     caller: AnyMember, query: Annotated[BookingQuery, Query()]
 ) -> Page[BookingRecord]:
+    filters = [
+        Filter(Booking.hall_id, operator.eq, query.hall_id),
+        Filter(Booking.date, operator.ge, query.date_from),
+        Filter(Booking.date, operator.le, query.date_to),
+    ]
     with caller.begin_read() as scope:
-        return fetch_page(scope, select_matching_bookings(scope, query), query, BookingRecord)
+        return fetch_page(scope, Booking, query, BookingRecord, filters)
 
 
 @router.post("", status_code=201)

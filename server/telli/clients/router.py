@@ -8,7 +8,7 @@ from telli.clients import erasure, service
 from telli.clients.models import Client
 from telli.clients.schemas import ClientCreate, ClientRecord, ClientUpdate
 from telli.tenancy.pagination import Page, PageQuery, fetch_page
-from telli.tenancy.records import get_record, select_records
+from telli.tenancy.records import get_record
 
 router = APIRouter(prefix="/clients", tags=["clients"])
 
@@ -16,7 +16,7 @@ router = APIRouter(prefix="/clients", tags=["clients"])
 @router.get("")
 def list_clients(caller: AnyMember, query: Annotated[PageQuery, Query()]) -> Page[ClientRecord]:
     with caller.begin_read() as scope:
-        return fetch_page(scope, select_records(scope, Client), query, ClientRecord)
+        return fetch_page(scope, Client, query, ClientRecord)
 
 
 @router.post("", status_code=201)

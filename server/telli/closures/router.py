@@ -9,7 +9,7 @@ from telli.closures.models import HallClosure
 from telli.closures.schemas import HallClosureCreate, HallClosureRecord
 from telli.tenancy.deletion import soft_delete_record
 from telli.tenancy.pagination import Page, PageQuery, fetch_page
-from telli.tenancy.records import get_record, select_records
+from telli.tenancy.records import get_record
 
 router = APIRouter(prefix="/hall-closures", tags=["closures"])
 
@@ -19,7 +19,7 @@ def list_hall_closures(
     caller: AnyMember, query: Annotated[PageQuery, Query()]
 ) -> Page[HallClosureRecord]:
     with caller.begin_read() as scope:
-        return fetch_page(scope, select_records(scope, HallClosure), query, HallClosureRecord)
+        return fetch_page(scope, HallClosure, query, HallClosureRecord)
 
 
 @router.post("", status_code=201)

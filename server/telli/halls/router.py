@@ -8,7 +8,7 @@ from telli.halls import service
 from telli.halls.models import Hall
 from telli.halls.schemas import HallCreate, HallRecord, HallUpdate
 from telli.tenancy.pagination import Page, PageQuery, fetch_page
-from telli.tenancy.records import get_record, select_records
+from telli.tenancy.records import get_record
 
 router = APIRouter(prefix="/halls", tags=["halls"])
 
@@ -16,7 +16,7 @@ router = APIRouter(prefix="/halls", tags=["halls"])
 @router.get("")
 def list_halls(caller: AnyMember, query: Annotated[PageQuery, Query()]) -> Page[HallRecord]:
     with caller.begin_read() as scope:
-        return fetch_page(scope, select_records(scope, Hall), query, HallRecord)
+        return fetch_page(scope, Hall, query, HallRecord)
 
 
 @router.post("", status_code=201)

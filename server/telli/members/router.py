@@ -8,7 +8,7 @@ from telli.members import service
 from telli.members.models import Member
 from telli.members.schemas import MemberRecord, MemberUpdate
 from telli.tenancy.pagination import Page, PageQuery, fetch_page
-from telli.tenancy.records import get_record, select_records
+from telli.tenancy.records import get_record
 
 router = APIRouter(prefix="/members", tags=["members"])
 
@@ -16,7 +16,7 @@ router = APIRouter(prefix="/members", tags=["members"])
 @router.get("")
 def list_members(caller: AnyMember, query: Annotated[PageQuery, Query()]) -> Page[MemberRecord]:
     with caller.begin_read() as scope:
-        return fetch_page(scope, select_records(scope, Member), query, MemberRecord)
+        return fetch_page(scope, Member, query, MemberRecord)
 
 
 @router.get("/{id}")

@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from telli.orm import Model
 from telli.tenancy.models import SyncedModel, build_synced_indexes, build_tenant_foreign_key
@@ -50,3 +50,5 @@ class PendingPush(Model):
     )
     attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime] = mapped_column(index=True)
+
+    notification: Mapped[Notification] = relationship(lazy="raise")

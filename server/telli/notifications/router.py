@@ -1,3 +1,4 @@
+import operator
 from typing import Annotated
 from uuid import UUID
 
@@ -7,8 +8,7 @@ from telli.auth.access import AnyMember
 from telli.notifications import service
 from telli.notifications.models import Notification
 from telli.notifications.schemas import NotificationRecord, NotificationUpdate
-from telli.tenancy.pagination import Page, PageQuery, fetch_page
-from telli.tenancy.records import select_records
+from telli.tenancy.pagination import Filter, Page, PageQuery, fetch_page
 
 router = APIRouter(prefix="/notifications", tags=["notifications"])
 
@@ -17,9 +17,9 @@ router = APIRouter(prefix="/notifications", tags=["notifications"])
 def list_notifications(
     caller: AnyMember, query: Annotated[PageQuery, Query()]
 ) -> Page[NotificationRecord]:
+    filters = [Filter(Notification.member_id, operator.eq, caller.member.id)]
     with caller.begin_read() as scope:
-        statement = select_records(scope, Notification).filter_by(member_id=caller.member.id)
-        return fetch_page(scope, statement, query, NotificationRecord)
+        return fetch_page(scope, Notification, query, NotificationRecord, filters)
 
 
 @router.patch("/{id}")

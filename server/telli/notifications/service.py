@@ -3,14 +3,13 @@ from uuid import UUID
 from telli.errors import NotFoundError
 from telli.notifications.models import Notification, PendingPush
 from telli.notifications.schemas import NotificationUpdate
-from telli.tenancy.records import apply_patch, get_record, insert_record
+from telli.tenancy.records import apply_patch, get_record
 from telli.tenancy.scopes import WriteScope
 
 
 def enqueue_notification(scope: WriteScope, notification: Notification) -> None:
     """Store `notification` in the transaction of its cause. A job pushes it after the commit."""
-    insert_record(scope, notification)
-    scope.db_session.add(PendingPush(notification_id=notification.id, next_attempt_at=scope.now))
+    scope.db_session.add(PendingPush(notification=notification, next_attempt_at=scope.now))
 
 
 def update_notification(

@@ -9,8 +9,8 @@ from telli.auth.access import AnyMember, Owner
 from telli.offers import service
 from telli.offers.models import Offer
 from telli.offers.schemas import OfferCreate, OfferRecord
-from telli.tenancy.owner_records import get_owner_record, select_owner_records
-from telli.tenancy.pagination import Page, PageQuery, fetch_page
+from telli.tenancy.owner_records import fetch_owner_page, get_owner_record
+from telli.tenancy.pagination import Page, PageQuery
 
 router = APIRouter(prefix="/offers", tags=["offers"])
 
@@ -18,7 +18,7 @@ router = APIRouter(prefix="/offers", tags=["offers"])
 @router.get("")
 def list_offers(caller: AnyMember, query: Annotated[PageQuery, Query()]) -> Page[OfferRecord]:
     with caller.begin_read() as scope:
-        return fetch_page(scope, select_owner_records(scope, Offer), query, OfferRecord)
+        return fetch_owner_page(scope, Offer, query, OfferRecord)
 
 
 @router.post("", status_code=201)

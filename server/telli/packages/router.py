@@ -15,7 +15,7 @@ from telli.packages.schemas import (
 )
 from telli.tenancy.owner_records import get_owner_record
 from telli.tenancy.pagination import Page, PageQuery, fetch_page
-from telli.tenancy.records import get_record, select_records
+from telli.tenancy.records import get_record
 
 router = APIRouter(prefix="/packages", tags=["packages"])
 
@@ -23,7 +23,7 @@ router = APIRouter(prefix="/packages", tags=["packages"])
 @router.get("")
 def list_packages(caller: AnyMember, query: Annotated[PageQuery, Query()]) -> Page[PackageRecord]:
     with caller.begin_read() as scope:
-        return fetch_page(scope, select_records(scope, Package), query, PackageRecord)
+        return fetch_page(scope, Package, query, PackageRecord)
 
 
 @router.post("", status_code=201)

@@ -1,5 +1,6 @@
 """For staff, money lists are empty, single money records are 404 and money writes are 403."""
 
+import operator
 from typing import Annotated
 from uuid import UUID
 
@@ -16,8 +17,8 @@ from telli.payments.schemas import (
     PaymentRecord,
     PaymentVoid,
 )
-from telli.tenancy.owner_records import get_owner_record, select_owner_records
-from telli.tenancy.pagination import Page, fetch_page
+from telli.tenancy.owner_records import fetch_owner_page, get_owner_record
+from telli.tenancy.pagination import Filter, Page
 
 router = APIRouter(tags=["payments"])
 
@@ -39,11 +40,9 @@ def update_booking_money(caller: Owner, id: UUID, body: BookingMoneyUpdate) -> B
 def list_payments(
     caller: AnyMember, query: Annotated[PaymentQuery, Query()]
 ) -> Page[PaymentRecord]:
+    filters = [Filter(Payment.booking_id, operator.eq, query.booking_id)]
     with caller.begin_read() as scope:
-        statement = select_owner_records(scope, Payment)
-        if query.booking_id is not None:
-            statement = statement.where(Payment.booking_id == query.booking_id)
-        return fetch_page(scope, statement, query, PaymentRecord)
+        return fetch_owner_page(scope, Payment, query, PaymentRecord, filters)
 
 
 @router.post("/payments", status_code=201)

@@ -1,16 +1,18 @@
 from collections.abc import Sequence
 
-from sqlalchemy import RowMapping, select, union_all
-
 from telli.businesses.models import Business
 from telli.errors import DomainError, ErrorCode
 from telli.members.models import Member
 from telli.sync.cursor import decode_cursor, encode_cursor
 from telli.sync.schemas import SyncChanges, SyncPage
-from telli.sync.visibility import SYNCED_MODELS, build_visibility_filter
+from telli.sync.statements import select_changed_rows, select_first_revisions, select_page_end
+from telli.sync.visibility import SYNCED_MODELS, list_visible_entities
+from telli.tenancy.records import fetch_row_values
 from telli.tenancy.scopes import BusinessScope
 
 PAGE_ROW_COUNT = 2_000
+
+RowsByEntity = dict[str, Sequence[object]]
 
 
 def pull_changes(scope: BusinessScope, *, member: Member, cursor: str) -> SyncPage:
@@ -20,12 +22,9 @@ def pull_changes(scope: BusinessScope, *, member: Member, cursor: str) -> SyncPa
         raise DomainError(ErrorCode.UNAUTHENTICATED, "the member's business was deleted")
     cursor_revision = decode_cursor(business, cursor) if cursor else 0
     from_revision = cursor_revision or 0
-    to_revision = find_page_end(scope, member, from_revision) or business.revision
-
-    changes: dict[str, Sequence[object]] = {
-        entity_name: fetch_changed_rows(scope, member, entity_name, from_revision, to_revision)
-        for entity_name in SYNCED_MODELS
-    }
+    changes, to_revision = fetch_next_rows(
+        scope, member, from_revision=from_revision, last_revision=business.revision
+    )
     has_business_changed = from_revision < business.record_revision <= to_revision
     changes["businesses"] = [business] if has_business_changed else []
     return SyncPage(
@@ -37,26 +36,26 @@ def pull_changes(scope: BusinessScope, *, member: Member, cursor: str) -> SyncPa
     )
 
 
-def find_page_end(scope: BusinessScope, member: Member, from_revision: int) -> int | None:
-    """Return the revision of the page's last row, or None if all remaining rows fit in it."""
-    revisions = union_all(
-        *(
-            select(model.revision).where(
-                build_visibility_filter(entity_name, member), model.revision > from_revision
+def fetch_next_rows(
+    scope: BusinessScope, member: Member, *, from_revision: int, last_revision: int
+) -> tuple[RowsByEntity, int]:
+    """Return the rows of one page, and the revision at which that page ends."""
+    rows_by_entity: RowsByEntity = {entity_name: [] for entity_name in SYNCED_MODELS}
+    if from_revision == last_revision:
+        return rows_by_entity, last_revision
+
+    entity_names = list_visible_entities(member)
+    parameters = {
+        "business_id": member.business_id,
+        "member_id": member.id,
+        "from_revision": from_revision,
+    }
+    page_end = scope.db_session.scalar(select_page_end(entity_names, PAGE_ROW_COUNT), parameters)
+    to_revision = page_end or last_revision
+    (first_revisions,) = fetch_row_values(scope, select_first_revisions(entity_names), parameters)
+    for entity_name, first_revision in first_revisions.items():
+        if first_revision is not None and first_revision <= to_revision:
+            rows_by_entity[entity_name] = fetch_row_values(
+                scope, select_changed_rows(entity_name), {**parameters, "to_revision": to_revision}
             )
-            for entity_name, model in SYNCED_MODELS.items()
-        )
-    )
-    return scope.db_session.scalar(revisions.order_by("revision").offset(PAGE_ROW_COUNT).limit(1))
-
-
-def fetch_changed_rows(
-    scope: BusinessScope, member: Member, entity_name: str, from_revision: int, to_revision: int
-) -> Sequence[RowMapping]:
-    model = SYNCED_MODELS[entity_name]
-    statement = select(model.__table__).where(
-        build_visibility_filter(entity_name, member),
-        model.revision > from_revision,
-        model.revision <= to_revision,
-    )
-    return scope.db_session.execute(statement).mappings().all()
+    return rows_by_entity, to_revision

@@ -1,6 +1,6 @@
 """Which rows each member's devices receive. The keys are the fields of `SyncChanges`."""
 
-from sqlalchemy import ColumnElement, false
+from sqlalchemy import ColumnElement, bindparam
 
 from telli.bookings.models import Booking
 from telli.clients.models import Client
@@ -37,10 +37,13 @@ PERSONAL_MODELS: dict[str, type[Notification | ReminderSetting]] = {
 SYNCED_MODELS = SHARED_MODELS | OWNER_MODELS | PERSONAL_MODELS
 
 
-def build_visibility_filter(entity_name: str, member: Member) -> ColumnElement[bool]:
-    is_same_business = SYNCED_MODELS[entity_name].business_id == member.business_id
+def list_visible_entities(member: Member) -> tuple[str, ...]:
+    return tuple(SYNCED_MODELS if member.is_owner else SHARED_MODELS | PERSONAL_MODELS)
+
+
+def build_visibility_filter(entity_name: str) -> ColumnElement[bool]:
+    """The filter's parameters are `business_id` and `member_id`."""
+    is_same_business = SYNCED_MODELS[entity_name].business_id == bindparam("business_id")
     if entity_name in PERSONAL_MODELS:
-        return is_same_business & (PERSONAL_MODELS[entity_name].member_id == member.id)
-    if entity_name in SHARED_MODELS or member.is_owner:
-        return is_same_business
-    return false()
+        return is_same_business & (PERSONAL_MODELS[entity_name].member_id == bindparam("member_id"))
+    return is_same_business

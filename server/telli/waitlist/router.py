@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from telli.auth.access import AnyMember, ClientEditor
 from telli.tenancy.pagination import Page, PageQuery, fetch_page
-from telli.tenancy.records import get_record, select_records
+from telli.tenancy.records import get_record
 from telli.waitlist import service
 from telli.waitlist.models import WaitlistEntry
 from telli.waitlist.schemas import WaitlistEntryCreate, WaitlistEntryRecord
@@ -18,7 +18,7 @@ def list_waitlist_entries(
     caller: AnyMember, query: Annotated[PageQuery, Query()]
 ) -> Page[WaitlistEntryRecord]:
     with caller.begin_read() as scope:
-        return fetch_page(scope, select_records(scope, WaitlistEntry), query, WaitlistEntryRecord)
+        return fetch_page(scope, WaitlistEntry, query, WaitlistEntryRecord)
 
 
 @router.post("", status_code=201)
