@@ -57,11 +57,15 @@ def build_table(sheet_rows: Iterator[SheetRow]) -> Table:
             table.ignored_row_numbers.append(sheet_row.number)
         else:
             table.rows.append(row)
-        if max(len(table.rows), len(table.ignored_row_numbers)) > MAX_IMPORT_ROW_COUNT:
-            message = f"the file has more than {MAX_IMPORT_ROW_COUNT} rows"
-            field_errors = {"file": FieldError(FieldErrorCode.TOO_MANY, MAX_IMPORT_ROW_COUNT)}
-            raise DomainError(ErrorCode.TOO_MANY_ROWS, message, field_errors=field_errors)
+        check_row_count(max(len(table.rows), len(table.ignored_row_numbers)))
     return table
+
+
+def check_row_count(row_count: int) -> None:
+    if row_count > MAX_IMPORT_ROW_COUNT:
+        message = f"the file has more than {MAX_IMPORT_ROW_COUNT} rows"
+        field_errors = {"file": FieldError(FieldErrorCode.TOO_MANY, MAX_IMPORT_ROW_COUNT)}
+        raise DomainError(ErrorCode.TOO_MANY_ROWS, message, field_errors=field_errors)
 
 
 def require_header(sheet_rows: Iterator[SheetRow]) -> Header:

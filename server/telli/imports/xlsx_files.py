@@ -1,13 +1,15 @@
 from collections.abc import Iterator
-from contextlib import closing
+from contextlib import contextmanager
 from io import BytesIO
 from zipfile import ZipFile
 
-from openpyxl import Workbook, load_workbook
+from openpyxl import Workbook
+from openpyxl.reader.excel import ExcelReader
 
 from telli.errors import DomainError, ErrorCode, FieldError, FieldErrorCode, InvalidFieldError
 from telli.imports.headers import find_header
-from telli.imports.tables import Table, build_table
+from telli.imports.tables import Table, build_table, check_row_count
+from telli.imports.xlsx_row_count import count_dated_rows
 from telli.imports.xlsx_rows import StoredRow, convert_rows, iterate_stored_rows
 from telli.limits import MAX_IMPORT_UNCOMPRESSED_BYTES
 
@@ -36,7 +38,8 @@ def check_uncompressed_size(content: bytes) -> None:
 
 def read_bookings_sheet(content: bytes, requested_name: str | None) -> Table:
     """Read `requested_name`, or else the visible sheet with the most booking columns."""
-    with open_workbook(content, is_data_only=False) as workbook:
+    with open_reader(content, is_data_only=False) as reader:
+        workbook = reader.wb
         headers = {
             name: find_header(convert_rows(iterate_stored_rows(workbook, name)))
             for name in list_visible_sheet_names(workbook)
@@ -45,6 +48,8 @@ def read_bookings_sheet(content: bytes, requested_name: str | None) -> Table:
         if sheet_name not in headers:
             message = "sheetName names no visible sheet of the workbook"
             raise InvalidFieldError("sheetName", FieldErrorCode.INVALID, message)
+        if not headers[sheet_name].missing_columns:
+            check_row_count(count_dated_rows(reader, sheet_name, headers[sheet_name]))
         stored_rows = iterate_stored_rows(workbook, sheet_name)
         table = build_table(convert_rows(stored_rows, iterate_result_rows(content, sheet_name)))
     table.sheet_name = sheet_name
@@ -54,10 +59,13 @@ def read_bookings_sheet(content: bytes, requested_name: str | None) -> Table:
     return table
 
 
-def open_workbook(content: bytes, *, is_data_only: bool) -> closing[Workbook]:
+@contextmanager
+def open_reader(content: bytes, *, is_data_only: bool) -> Iterator[ExcelReader]:
     """openpyxl reads either the formulas or, with `is_data_only`, their saved results."""
-    file = BytesIO(content)
-    return closing(load_workbook(file, read_only=True, data_only=is_data_only, keep_links=False))
+    reader = ExcelReader(BytesIO(content), read_only=True, data_only=is_data_only, keep_links=False)
+    with reader.archive:
+        reader.read()
+        yield reader
 
 
 def list_visible_sheet_names(workbook: Workbook) -> list[str]:
@@ -68,5 +76,5 @@ def list_visible_sheet_names(workbook: Workbook) -> list[str]:
 
 def iterate_result_rows(content: bytes, sheet_name: str) -> Iterator[StoredRow]:
     """As a generator, this parses the file a second time only if a formula needs it."""
-    with open_workbook(content, is_data_only=True) as workbook:
-        yield from iterate_stored_rows(workbook, sheet_name)
+    with open_reader(content, is_data_only=True) as reader:
+        yield from iterate_stored_rows(reader.wb, sheet_name)
