@@ -1,7 +1,8 @@
+from functools import cache
 from uuid import UUID
 
 import jwt
-from pydantic import Field, ValidationError
+from pydantic import Field, SecretStr, ValidationError
 
 from telli.errors import DomainError, ErrorCode
 from telli.members.models import Member, Role
@@ -19,8 +20,9 @@ class TokenClaims(ApiModel):
     role: Role | None
 
 
-def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.jwt_secret.get_secret_value(), ALGORITHM)
+@cache
+def load_signing_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), ALGORITHM)
 
 
 def encode_token(settings: Settings, *, auth_session_id: UUID, member: Member | None) -> str:
@@ -30,12 +32,12 @@ def encode_token(settings: Settings, *, auth_session_id: UUID, member: Member | 
         role=member.role if member else None,
     )
     payload = claims.model_dump(mode="json", by_alias=True)
-    return jwt.encode(payload, load_signing_key(settings), ALGORITHM)
+    return jwt.encode(payload, load_signing_key(settings.jwt_secret), ALGORITHM)
 
 
 def decode_token(settings: Settings, token: str) -> TokenClaims:
     try:
-        payload = jwt.decode(token, load_signing_key(settings), [ALGORITHM])
+        payload = jwt.decode(token, load_signing_key(settings.jwt_secret), [ALGORITHM])
         return TokenClaims.model_validate(payload)
     except (jwt.InvalidTokenError, ValidationError) as error:
         raise DomainError(ErrorCode.UNAUTHENTICATED, "the bearer token is invalid") from error
