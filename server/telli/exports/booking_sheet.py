@@ -2,9 +2,10 @@
 
 from datetime import datetime, time, timedelta
 
-from telli.bookings.models import Booking, BookingStatus, CancellationCause
+from telli.bookings.models import BookingStatus, CancellationCause
 from telli.clock import BUSINESS_TIME_ZONE
 from telli.exports.records import ExportRecords
+from telli.exports.rows import BookingRow
 from telli.exports.workbooks import CellFormat, CellValue, Column, Sheet, convert_to_lira
 from telli.imports.schemas import ImportColumn
 from telli.imports.vocabulary import (
@@ -53,7 +54,7 @@ def build_booking_sheet(records: ExportRecords) -> Sheet:
     return Sheet(BOOKINGS_TITLE, COLUMNS, (build_row(records, booking) for booking in bookings))
 
 
-def build_row(records: ExportRecords, booking: Booking) -> list[CellValue]:
+def build_row(records: ExportRecords, booking: BookingRow) -> list[CellValue]:
     client = records.clients.get(booking.client_id)
     money = records.booking_money.get(booking.id)
     package = records.packages.get(booking.package_id) if booking.package_id else None
@@ -79,7 +80,7 @@ def build_row(records: ExportRecords, booking: Booking) -> list[CellValue]:
     ]
 
 
-def get_local_expiry(booking: Booking) -> datetime | None:
+def get_local_expiry(booking: BookingRow) -> datetime | None:
     # An import reads a cancelled row with a past expiry as an expired option.
     if booking.option_expires_at is None or booking.cancellation_cause is CancellationCause.MANUAL:
         return None
@@ -89,7 +90,7 @@ def get_local_expiry(booking: Booking) -> datetime | None:
 
 
 def calculate_amount_due(
-    booking: Booking, total_amount: int | None, paid_amount: int
+    booking: BookingRow, total_amount: int | None, paid_amount: int
 ) -> int | None:
     if total_amount is None:
         return None

@@ -1,9 +1,10 @@
 from telli.exports.booking_sheet import IMPORT_COLUMNS
 from telli.exports.records import ExportRecords
+from telli.exports.rows import PaymentRow
 from telli.exports.workbooks import CellFormat, CellValue, Column, Sheet, convert_to_lira
 from telli.imports.schemas import ImportColumn
 from telli.imports.vocabulary import SESSION_TERMS, Term
-from telli.payments.models import Payment, PaymentKind, PaymentMethod
+from telli.payments.models import PaymentKind, PaymentMethod
 
 # No header here is one of an import's date headers, so this sheet is never read as bookings.
 COLUMNS = [
@@ -39,7 +40,7 @@ def build_payment_sheet(records: ExportRecords) -> Sheet:
     return Sheet(Term("Ödemeler", "Payments"), COLUMNS, rows)
 
 
-def build_row(records: ExportRecords, payment: Payment) -> list[CellValue]:
+def build_row(records: ExportRecords, payment: PaymentRow) -> list[CellValue]:
     """Refunds are negative and voided amounts stand apart, so a column sum is what was paid."""
     booking = records.bookings[payment.booking_id]
     lira = convert_to_lira(

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from telli.bookings.models import Booking
 from telli.clients.models import Client
+from telli.exports.rows import BookingMoneyRow, BookingRow, ClientRow, PaymentRow, load_rows
 from telli.halls.models import Hall
 from telli.imports.vocabulary import ERASED_CLIENT_TERM, Term
 from telli.packages.models import Package, PackagePrice
@@ -18,29 +19,28 @@ class ExportRecords:
     """One snapshot of a business's records. The mappings' keys are record ids."""
 
     halls: dict[UUID, Hall]
-    clients: dict[UUID, Client]
+    clients: dict[UUID, ClientRow]
     """Without erased clients."""
-    bookings: dict[UUID, Booking]
-    booking_money: dict[UUID, BookingMoney]
+    bookings: dict[UUID, BookingRow]
+    booking_money: dict[UUID, BookingMoneyRow]
     paid_amounts: dict[UUID, int]
-    payments: Sequence[Payment]
+    payments: Sequence[PaymentRow]
     packages: dict[UUID, Package]
     package_prices: dict[UUID, PackagePrice]
 
-    def get_client_name(self, booking: Booking) -> str | Term:
+    def get_client_name(self, booking: BookingRow) -> str | Term:
         client = self.clients.get(booking.client_id)
         return client.name if client else ERASED_CLIENT_TERM
 
 
 def load_export_records(scope: BusinessScope) -> ExportRecords:
-    payments = select_records(scope, Payment).order_by(Payment.receipt_number)
     return ExportRecords(
         halls=load_records_by_id(scope, Hall),
-        clients=load_records_by_id(scope, Client),
-        bookings=load_records_by_id(scope, Booking),
-        booking_money=load_records_by_id(scope, BookingMoney),
+        clients={row.id: row for row in load_rows(scope, Client, ClientRow)},
+        bookings={row.id: row for row in load_rows(scope, Booking, BookingRow)},
+        booking_money={row.id: row for row in load_rows(scope, BookingMoney, BookingMoneyRow)},
         paid_amounts=get_paid_amounts(scope),
-        payments=scope.db_session.scalars(payments).all(),
+        payments=sorted(load_rows(scope, Payment, PaymentRow), key=lambda row: row.receipt_number),
         packages=load_records_by_id(scope, Package),
         package_prices=load_records_by_id(scope, PackagePrice),
     )
