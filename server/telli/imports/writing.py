@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import update
 
 from telli.bookings.expiry import cancel_expired_options
-from telli.bookings.models import Booking, BookingStatus, Slot
+from telli.bookings.models import Booking, BookingStatus
 from telli.businesses.models import Business
 from telli.clients.models import Client
 from telli.context import AppContext
@@ -65,8 +65,7 @@ def claim_slots(scope: WriteScope, bookings: Sequence[PlannedBooking]) -> None:
     )
 
     for entry in scope.db_session.scalars(select_records(scope, WaitlistEntry)).all():
-        slot = Slot(entry.hall_id, entry.date, entry.session)
-        if client_ids_by_slot.get(slot) == entry.client_id:
+        if client_ids_by_slot.get(entry.slot) == entry.client_id:
             delete_waitlist_entry(scope, entry.id)
 
 

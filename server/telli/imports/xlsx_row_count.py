@@ -2,7 +2,7 @@
 
 import string
 from collections.abc import Iterator
-from itertools import islice
+from itertools import dropwhile, islice
 from xml.etree.ElementTree import Element, iterparse
 
 from openpyxl.reader.excel import ExcelReader

@@ -28,6 +28,7 @@ class Notification(SyncedModel):
         build_tenant_foreign_key("waitlist_entry_id", "waitlist_entries"),
         Index(None, "business_id", "booking_id"),
         Index(None, "business_id", "offer_id"),
+        Index(None, "business_id", "waitlist_entry_id"),
     )
 
     member_id: Mapped[UUID]

@@ -16,6 +16,7 @@ class Offer(SyncedModel):
         build_tenant_foreign_key("client_id", "clients"),
         build_tenant_foreign_key("booking_id", "bookings"),
         Index(None, "business_id", "client_id"),
+        Index(None, "business_id", "booking_id"),
     )
 
     client_id: Mapped[UUID]

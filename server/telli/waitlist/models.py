@@ -16,6 +16,7 @@ class WaitlistEntry(SyncedModel):
         build_tenant_foreign_key("hall_id", "halls"),
         build_tenant_foreign_key("client_id", "clients"),
         Index(None, "business_id", "hall_id", "date"),
+        Index(None, "business_id", "client_id"),
     )
 
     hall_id: Mapped[UUID]

@@ -500,6 +500,12 @@ def upgrade() -> None:
         sa.UniqueConstraint("business_id", "id", name=op.f("uq_waitlist_entries_business_id_id")),
     )
     op.create_index(
+        op.f("ix_waitlist_entries_business_id_client_id"),
+        "waitlist_entries",
+        ["business_id", "client_id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_waitlist_entries_business_id_hall_id_date"),
         "waitlist_entries",
         ["business_id", "hall_id", "date"],
@@ -640,6 +646,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_offers")),
         sa.UniqueConstraint("business_id", "id", name=op.f("uq_offers_business_id_id")),
         sa.UniqueConstraint("token", name=op.f("uq_offers_token")),
+    )
+    op.create_index(
+        op.f("ix_offers_business_id_booking_id"),
+        "offers",
+        ["business_id", "booking_id"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_offers_business_id_client_id"),
@@ -791,6 +803,12 @@ def upgrade() -> None:
         op.f("ix_notifications_business_id_revision"),
         "notifications",
         ["business_id", "revision"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_notifications_business_id_waitlist_entry_id"),
+        "notifications",
+        ["business_id", "waitlist_entry_id"],
         unique=False,
     )
     op.create_table(
