@@ -11,6 +11,7 @@ import { useAuth } from "@/contexts/auth";
 
 import { CodeScreen } from "./code/CodeScreen";
 import { CreateBusinessScreen } from "./onboarding/CreateBusinessScreen";
+import { DeleteNonMemberAccountScreen } from "./onboarding/DeleteNonMemberAccountScreen";
 import { JoinBusinessScreen } from "./onboarding/JoinBusinessScreen";
 import { NameScreen } from "./onboarding/NameScreen";
 import { WelcomeScreen } from "./onboarding/WelcomeScreen";
@@ -51,6 +52,7 @@ export function AuthNavigator(): ReactNode {
           <Stack.Screen name="JoinBusiness" component={JoinBusinessScreen} />
         </>
       )}
+      {user && <Stack.Screen name="DeleteAccount" component={DeleteNonMemberAccountScreen} />}
     </Stack.Navigator>
   );
 }

@@ -1,4 +1,8 @@
-import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import { useNavigation } from "@react-navigation/native";
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from "@react-navigation/native-stack";
 
 import type { CodeRequest } from "@/lib/auth/mailedCodes";
 
@@ -15,6 +19,7 @@ export type AuthParamList = {
   CreateBusiness: undefined;
   JoinBusiness: undefined;
 
+  DeleteAccount: undefined;
   Privacy: undefined;
 };
 
@@ -22,3 +27,7 @@ export type AuthScreenProps<Name extends keyof AuthParamList> = NativeStackScree
   AuthParamList,
   Name
 >;
+
+export function useAuthNavigation(): NativeStackNavigationProp<AuthParamList> {
+  return useNavigation();
+}

@@ -52,6 +52,10 @@ export const account = {
       confirmMessage:
         "To join {{business}} again, you will need a new account and a new invite code.",
     },
+    nonMember: {
+      message: "Your name, e-mail address and password are deleted.",
+      confirmMessage: "To use Telli again, you will need a new account.",
+    },
     export: "Export my records first",
     confirmTitle: "Delete for good?",
     confirm: "Delete for good",

@@ -53,6 +53,10 @@ export const account: typeof english = {
       submit: "Hesabımı sil",
       confirmMessage: "{{business}} ekibine dönmek için yeni bir hesap ve katılım kodu gerekir.",
     },
+    nonMember: {
+      message: "Adınız, e-posta adresiniz ve şifreniz silinir.",
+      confirmMessage: "Telli’yi yeniden kullanmak için yeni bir hesap gerekir.",
+    },
     export: "Önce kayıtlarımı dışa aktar",
     confirmTitle: "Kalıcı olarak silinsin mi?",
     confirm: "Kalıcı olarak sil",

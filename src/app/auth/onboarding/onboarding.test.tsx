@@ -113,3 +113,24 @@ describe("JoinBusinessScreen", () => {
     expect(screen.getByRole("alert")).toHaveTextContent(expectedMessage);
   });
 });
+
+describe("DeleteNonMemberAccountScreen", () => {
+  async function confirmDeletion(account: object) {
+    const view = await openForm(/Delete account/, { "GET /me": account, "DELETE /me": {} });
+    await fillField("Current password", "correct horse");
+    await pressButton("Delete my account");
+    await pressButton("Delete for good");
+    return listRequestBodies(view.services.server, "DELETE /me");
+  }
+
+  it("deletes the account and returns to sign-in", async () => {
+    const deletions = await confirmDeletion(ACCOUNT_WITHOUT_BUSINESS);
+
+    expect(deletions).toEqual([{ password: "correct horse" }]);
+    expect(screen.getByRole("heading", { name: "Sign in" })).toBeOnTheScreen();
+  });
+
+  it("keeps an account that has created a business on another device", async () => {
+    expect(await confirmDeletion(buildAccount())).toEqual([]);
+  });
+});

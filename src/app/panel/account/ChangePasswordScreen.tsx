@@ -25,7 +25,7 @@ export function ChangePasswordScreen({
   const { refreshAccount } = useAuth();
   const { apiClient } = useSyncEngine();
   const { showSuccess } = useToast();
-  const reauthentication = useReauthentication();
+  const reauthentication = useReauthentication(apiClient);
   const form = useNewPasswordForm();
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
 

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { useCredentials } from "@/contexts/auth";
-import { useSyncEngine } from "@/contexts/store";
 import { type RequestState, useRequest } from "@/contexts/useRequest";
+import type { ApiClient } from "@/lib/api/apiClient";
 import { getRequestFailure } from "@/lib/api/errors";
 import type { Schemas } from "@/lib/api/types";
 import { requestCode } from "@/lib/auth/mailedCodes";
@@ -33,10 +33,9 @@ export interface Reauthentication {
 }
 
 /** The proof of identity that a password change or an account deletion needs. */
-export function useReauthentication(): Reauthentication {
+export function useReauthentication(apiClient: ApiClient): Reauthentication {
   const { t } = useTranslation();
   const { email, hasPassword } = useCredentials().user;
-  const { apiClient } = useSyncEngine();
   const [challengeId, setChallengeId] = useState<string | null>(null);
   const verifiedCode = useRef<string | null>(null);
   const method = challengeId === null ? "password" : "code";
