@@ -20,7 +20,7 @@ import { useBusinessForm } from "./useBusinessForm";
 export function BusinessProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const { canManageBusiness } = usePermissions();
-  const { form, error, isSaving, saveProfile } = useBusinessForm();
+  const { form, request } = useBusinessForm();
   const { control } = form;
   const [name, phone, address] = useWatch({ control, name: ["name", "phone", "address"] });
   const preview = <ProfilePreview name={name} phone={phone} address={address} />;
@@ -37,11 +37,16 @@ export function BusinessProfileScreen(): ReactNode {
       title={t("business.title")}
       toolbar={<OfflineBanner title={t("business.offline")} />}
       footer={
-        <Button label={t("business.save")} isFlexible isBusy={isSaving} onPress={saveProfile} />
+        <Button
+          label={t("business.save")}
+          isFlexible
+          isBusy={request.isPending}
+          onPress={request.send}
+        />
       }
     >
       <ScreenScroll>
-        <ErrorBanner error={error} />
+        <ErrorBanner error={request.error} />
         {preview}
         <LogoActions />
         <Card>

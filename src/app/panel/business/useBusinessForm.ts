@@ -1,14 +1,15 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { usePanelNavigation } from "@/app/navigation/routes";
 import { useDiscardGuard } from "@/components/forms/useDiscardGuard";
+import { useFormRequest } from "@/components/forms/useFormRequest";
 import { useBusiness } from "@/contexts/membership";
 import { useSyncEngine } from "@/contexts/store";
 import { useToast } from "@/contexts/toast";
+import type { RequestState } from "@/contexts/useRequest";
 import { pickChangedFields } from "@/lib/sync/changes";
 
 import {
@@ -20,9 +21,7 @@ import {
 
 interface BusinessFormState {
   form: UseFormReturn<BusinessFormInput, unknown, BusinessFormOutput>;
-  error: Error | null;
-  isSaving: boolean;
-  saveProfile: () => Promise<void>;
+  request: RequestState;
 }
 
 export function useBusinessForm(): BusinessFormState {
@@ -37,21 +36,13 @@ export function useBusinessForm(): BusinessFormState {
   });
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
 
-  const { mutate, error, isPending } = useMutation({
-    async mutationFn(values: BusinessFormOutput) {
-      const body = pickChangedFields(initialBusiness, values);
-      if (Object.keys(body).length === 0) return;
-      await apiClient.PATCH("/business", { body });
-      void syncLoop.requestSync();
-    },
-  });
-
-  function closeForm(): void {
+  const request = useFormRequest(form, async (values) => {
+    const body = pickChangedFields(initialBusiness, values);
+    if (Object.keys(body).length > 0) await apiClient.PATCH("/business", { body });
+    void syncLoop.requestSync();
     showSuccess(t("business.saved"));
     allowLeaving();
-    navigation.goBack();
-  }
-
-  const saveProfile = form.handleSubmit((values) => mutate(values, { onSuccess: closeForm }));
-  return { form, error, isSaving: isPending, saveProfile };
+    if (navigation.isFocused()) navigation.goBack();
+  });
+  return { form, request };
 }

@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useMutation } from "@tanstack/react-query";
 import FileText from "lucide-react-native/icons/file-text";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
@@ -14,13 +13,13 @@ import { Card } from "@/components/Card";
 import { ErrorBanner } from "@/components/ErrorBanner";
 import { FormTextField } from "@/components/forms/TextField";
 import { useDiscardGuard } from "@/components/forms/useDiscardGuard";
+import { useFormRequest } from "@/components/forms/useFormRequest";
 import { Screen } from "@/components/screen/Screen";
 import { ScreenScroll } from "@/components/screen/ScreenScroll";
 import { MAX_CONTRACT_TERMS_LENGTH } from "@/constants/limits";
 import { usePermissions } from "@/contexts/membership";
 import { useSyncEngine } from "@/contexts/store";
 import { useToast } from "@/contexts/toast";
-import type { Schemas } from "@/lib/api/types";
 import { buildTextSchema } from "@/lib/validation";
 
 const termsSchema = z.object({ terms: buildTextSchema(MAX_CONTRACT_TERMS_LENGTH) });
@@ -31,23 +30,19 @@ export function ContractTermsForm({ initialTerms }: { initialTerms: string }): R
   const { apiClient } = useSyncEngine();
   const { canManageBusiness } = usePermissions();
   const { showSuccess } = useToast();
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(termsSchema),
     defaultValues: { terms: initialTerms },
   });
-  const { allowLeaving } = useDiscardGuard(formState.isDirty);
-  const { mutate, isPending, isSuccess, error } = useMutation({
-    mutationFn: (body: Schemas["ContractTerms"]) =>
-      apiClient.PUT("/business/contract-terms", { body }),
-  });
+  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
 
-  function closeForm(): void {
+  const request = useFormRequest(form, async (body) => {
+    await apiClient.PUT("/business/contract-terms", { body });
     showSuccess(t("documents.terms.saved"));
     allowLeaving();
-    navigation.goBack();
-  }
+    if (navigation.isFocused()) navigation.goBack();
+  });
 
-  const saveTerms = handleSubmit((values) => mutate(values, { onSuccess: closeForm }));
   return (
     <Screen
       title={t("documents.terms.title")}
@@ -55,9 +50,9 @@ export function ContractTermsForm({ initialTerms }: { initialTerms: string }): R
         canManageBusiness && (
           <Button
             label={t("documents.terms.save")}
-            isBusy={isPending || isSuccess}
+            isBusy={request.isPending}
             isFlexible
-            onPress={saveTerms}
+            onPress={request.send}
           />
         )
       }
@@ -69,10 +64,10 @@ export function ContractTermsForm({ initialTerms }: { initialTerms: string }): R
           title={t("documents.terms.hintTitle")}
           message={t("documents.terms.hint")}
         />
-        <ErrorBanner error={error} />
+        <ErrorBanner error={request.error} />
         <Card>
           <FormTextField
-            control={control}
+            control={form.control}
             name="terms"
             label={t("documents.terms.label")}
             placeholder={t("documents.terms.placeholder")}

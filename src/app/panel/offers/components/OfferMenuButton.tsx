@@ -1,4 +1,3 @@
-import { useMutation } from "@tanstack/react-query";
 import Ban from "lucide-react-native/icons/ban";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import MessageCircle from "lucide-react-native/icons/message-circle";
@@ -8,12 +7,10 @@ import { useTranslation } from "react-i18next";
 
 import { IconButton } from "@/components/IconButton";
 import { useActionMenu } from "@/components/sheets/useActionMenu";
-import { useConfirm } from "@/components/sheets/useConfirm";
+import { useConfirmDeletion } from "@/components/sheets/useConfirmDeletion";
 import { useNow } from "@/contexts/clock";
 import { usePermissions } from "@/contexts/membership";
 import { useSyncEngine, useSyncStatus } from "@/contexts/store";
-import { useToast } from "@/contexts/toast";
-import { describeRequestError } from "@/i18n/errorMessages";
 import type { Offer } from "@/lib/api/types";
 import { isOfferOpen } from "@/lib/offers/offers";
 
@@ -29,30 +26,21 @@ export function OfferMenuButton({
   const { t } = useTranslation();
   const { apiClient, syncLoop } = useSyncEngine();
   const { canManageBusiness } = usePermissions();
-  const { showSuccess, showError } = useToast();
   const { sendLink } = useOfferLink();
   const showMenu = useActionMenu();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
   const isOnline = useSyncStatus((status) => status.isOnline);
   const isOpen = isOfferOpen(offer, useNow());
 
-  const revocation = useMutation({
-    mutationFn: () => apiClient.DELETE("/offers/{id}", { params: { path: { id: offer.id } } }),
-    onSuccess() {
-      showSuccess(t("offers.detail.revokeDone"));
-      void syncLoop.requestSync();
-    },
-    onError: (error) => showError(describeRequestError(error)),
-  });
-
   async function revokeOffer(): Promise<void> {
-    const isConfirmed = await confirm({
+    const isRevoked = await confirmDeletion({
       title: t("offers.detail.revokeTitle"),
       message: t("offers.detail.revokeMessage"),
       confirmLabel: t("offers.detail.revoke"),
-      isDestructive: true,
+      successMessage: t("offers.detail.revokeDone"),
+      sendRequest: () => apiClient.DELETE("/offers/{id}", { params: { path: { id: offer.id } } }),
     });
-    if (isConfirmed) revocation.mutate();
+    if (isRevoked) void syncLoop.requestSync();
   }
 
   const actions = [
@@ -77,7 +65,6 @@ export function OfferMenuButton({
     <IconButton
       icon={Ellipsis}
       label={t("common.moreActions")}
-      isDisabled={revocation.isPending}
       onPress={() => showMenu(t("offers.detail.title"), actions)}
     />
   );

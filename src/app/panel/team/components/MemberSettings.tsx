@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { TrialBanner } from "@/app/panel/trial/components/TrialBanner";
+import { OfflineBanner } from "@/components/OfflineBanner";
 import { SectionTitle } from "@/components/SectionTitle";
 import { ScreenScroll } from "@/components/screen/ScreenScroll";
 import { usePermissions } from "@/contexts/membership";
@@ -11,7 +12,6 @@ import type { Member } from "@/lib/api/types";
 import { useMemberPermissions } from "../useMemberPermissions";
 
 import { MemberCard } from "./MemberCard";
-import { OfflineNotice } from "./OfflineNotice";
 import { PermissionSwitches } from "./PermissionSwitches";
 
 export function MemberSettings({ member }: { member: Member }): ReactNode {
@@ -23,7 +23,7 @@ export function MemberSettings({ member }: { member: Member }): ReactNode {
   return (
     <ScreenScroll>
       {isReadOnly && <TrialBanner />}
-      {!isOnline && <OfflineNotice />}
+      <OfflineBanner title={t("team.needsConnection")} />
       <MemberCard member={member} />
       <SectionTitle title={t("team.permissions")} isInset />
       <PermissionSwitches

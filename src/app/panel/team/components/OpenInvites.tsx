@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
+import { OfflineBanner } from "@/components/OfflineBanner";
 import { ErrorState, LoadingState } from "@/components/states";
 import { useSyncStatus } from "@/contexts/store";
 import { getRequestFailure } from "@/lib/api/errors";
@@ -10,14 +11,13 @@ import { getRequestFailure } from "@/lib/api/errors";
 import { useInvites } from "../useInvites";
 
 import { InviteCard } from "./InviteCard";
-import { OfflineNotice } from "./OfflineNotice";
 
 export function OpenInvites(): ReactNode {
   const { t } = useTranslation();
   const isOnline = useSyncStatus((status) => status.isOnline);
   const { data: invites, error, refetch } = useInvites();
 
-  if (!isOnline) return <OfflineNotice />;
+  if (!isOnline) return <OfflineBanner title={t("team.needsConnection")} />;
   if (error) return <ErrorState failure={getRequestFailure(error)} onRetry={refetch} />;
   if (!invites) return <LoadingState />;
   if (invites.length === 0) {
