@@ -1,4 +1,4 @@
-import { createContext } from "react";
+import { createContext, useDeferredValue } from "react";
 import { useStore } from "zustand";
 
 import type { LocalState } from "@/lib/sync/LocalStore";
@@ -25,6 +25,11 @@ export function useSyncStatus<Value>(selector: (status: SyncStatus) => Value): V
 
 export function useTables(): Tables {
   return useLocalState((state) => state.tables);
+}
+
+/** For calculations over all records, which must not delay the screen in front of theirs. */
+export function useDeferredTables(): Tables {
+  return useDeferredValue(useTables());
 }
 
 export function useTable<Entity extends EntityName>(entity: Entity): Tables[Entity] {

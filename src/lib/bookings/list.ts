@@ -1,10 +1,10 @@
 import type { Booking } from "@/lib/api/types";
 import { getBookingsByDate, HALL_SESSIONS } from "@/lib/availability/slots";
-import { getClientSearchText } from "@/lib/clients/clientSearch";
+import { findClientIds } from "@/lib/clients/clientSearch";
 import { groupBy, memoizeByIdentity } from "@/lib/collections";
 import { getBusinessDate } from "@/lib/dates";
 import { getMonth } from "@/lib/months";
-import { hasAllTerms, parseSearchTerms } from "@/lib/search";
+import { parseSearchTerms } from "@/lib/search";
 import type { Tables } from "@/lib/sync/tables";
 
 import { getEffectiveStatus } from "./status";
@@ -49,10 +49,8 @@ export function searchBookings(
   const terms = parseSearchTerms(query);
   const sortedBookings = listChronologically(bookings);
   if (terms.length === 0) return sortedBookings;
-  return sortedBookings.filter((booking) => {
-    const client = clients.get(booking.clientId);
-    return client !== undefined && hasAllTerms(getClientSearchText(client), terms);
-  });
+  const clientIds = findClientIds(clients, terms);
+  return sortedBookings.filter((booking) => clientIds.has(booking.clientId));
 }
 
 /** `bookings` must be chronological. */

@@ -18,8 +18,9 @@ export function getOptionRemainingMs(booking: Booking, now: number): number | nu
 
 /** An option past its expiry counts as cancelled before the server's job has cancelled it. */
 export function getEffectiveStatus(booking: Booking, now: number): BookingStatus {
+  if (booking.status !== "option") return booking.status;
   const remainingMs = getOptionRemainingMs(booking, now);
-  return remainingMs !== null && remainingMs <= 0 ? "cancelled" : booking.status;
+  return remainingMs !== null && remainingMs <= 0 ? "cancelled" : "option";
 }
 
 /** Whether `booking` is a running option or booked, and so can be moved or cancelled. */

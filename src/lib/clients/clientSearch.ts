@@ -14,7 +14,7 @@ const MIN_SUGGESTION_LETTER_COUNT = 2;
 const MIN_SUGGESTION_DIGIT_COUNT = 4;
 
 /** The name and phone, for `hasAllTerms`. "00905420001122" contains every spelling of a number. */
-export const getClientSearchText = memoizeByIdentity(
+const getClientSearchText = memoizeByIdentity(
   ({ name, phone }: Client) => ` ${normalizeSearchText(name)} ${phone?.replace("+", "00") ?? ""}`,
 );
 
@@ -41,6 +41,14 @@ export function searchClients(clients: Tables["clients"], query: string): Client
   const sortedClients = listSortedClients(clients);
   if (terms.length === 0) return sortedClients;
   return sortedClients.filter((client) => hasAllTerms(getClientSearchText(client), terms));
+}
+
+export function findClientIds(clients: Tables["clients"], terms: readonly string[]): Set<string> {
+  const clientIds = new Set<string>();
+  for (const client of clients.values()) {
+    if (hasAllTerms(getClientSearchText(client), terms)) clientIds.add(client.id);
+  }
+  return clientIds;
 }
 
 /** Lists the few existing clients that a partly typed new client may be, phone matches first. */

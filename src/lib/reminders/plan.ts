@@ -1,10 +1,13 @@
 import { MINUTE_MS } from "@/constants/time";
+import { addDays, getBusinessDate } from "@/lib/dates";
 
 import type { HistoryEntry, ReminderHistory } from "./history";
 import type { Reminder } from "./reminders";
 
 // iOS keeps at most 64 pending notifications.
 const MAX_SCHEDULED_COUNT = 60;
+
+const NEAR_TERM_DAY_COUNT = 21;
 
 // A nearer trigger could pass while the schedule is being written, and would then never fire.
 const MIN_SCHEDULING_DELAY_MS = MINUTE_MS;
@@ -77,4 +80,15 @@ export function planReminders(input: PlanInput): ReminderPlan {
     .slice(0, MAX_SCHEDULED_COUNT);
   entries.push(...scheduled.map((reminder) => buildEntry(reminder, reminder.triggerAt)));
   return { scheduled, immediate, history: { ...history, entries } };
+}
+
+/** A busy business fills the schedule within days, so later reminders are listed only if needed. */
+export function planNearestReminders(
+  listReminders: (lastTriggerDate?: string) => Reminder[],
+  input: Omit<PlanInput, "reminders">,
+): ReminderPlan {
+  const lastNearDate = addDays(getBusinessDate(input.now), NEAR_TERM_DAY_COUNT);
+  const nearTermPlan = planReminders({ ...input, reminders: listReminders(lastNearDate) });
+  if (nearTermPlan.scheduled.length === MAX_SCHEDULED_COUNT) return nearTermPlan;
+  return planReminders({ ...input, reminders: listReminders() });
 }

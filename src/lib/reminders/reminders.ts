@@ -88,24 +88,32 @@ function listOptionReminders({ tables, now }: ReminderQuery, leadHours: number):
   return reminders;
 }
 
-function queryReminders(query: ReminderQuery): Reminder[] {
-  const setting = query.tables.reminderSettings.get(query.member.id);
+/**
+ * Lists the reminders of `member` whose deadline is still ahead, in no particular order.
+ * Those that trigger after `lastTriggerDate` are left out.
+ */
+export function listReminders(
+  tables: Tables,
+  member: Member,
+  now: number,
+  lastTriggerDate?: string,
+): Reminder[] {
+  const query = { tables, member, now, lastTriggerDate };
+  const setting = tables.reminderSettings.get(member.id);
   if (!setting) return [];
-  return [
+  const reminders = [
     ...listOptionReminders(query, setting.optionLeadHours),
     ...listPaymentReminders(query, setting.paymentLeadDays),
     ...listEventReminders(query, setting.eventLeadDays),
   ];
-}
-
-/** Lists every reminder of `member` whose deadline is still ahead, in no particular order. */
-export function listReminders(tables: Tables, member: Member, now: number): Reminder[] {
-  return queryReminders({ tables, member, now });
+  if (lastTriggerDate === undefined) return reminders;
+  const triggerLimit = getStartOfDayMs(lastTriggerDate) + DAY_MS;
+  return reminders.filter((reminder) => reminder.triggerAt < triggerLimit);
 }
 
 /** Lists the reminders whose lead time has begun, by kind and then by deadline. */
 export function listActiveReminders(tables: Tables, member: Member, now: number): Reminder[] {
-  const reminders = queryReminders({ tables, member, now, lastTriggerDate: getBusinessDate(now) })
+  const reminders = listReminders(tables, member, now, getBusinessDate(now))
     .filter((reminder) => reminder.triggerAt <= now)
     .sort((first, second) => first.endsAt - second.endsAt);
   return REMINDER_KINDS.flatMap((kind) => reminders.filter((reminder) => reminder.kind === kind));

@@ -10,7 +10,7 @@ import { SearchField } from "@/components/forms/SearchField";
 import { ScreenList } from "@/components/screen/ScreenList";
 import { SyncRefreshControl } from "@/components/screen/SyncRefreshControl";
 import { usePermissions } from "@/contexts/membership";
-import { useTable } from "@/contexts/store";
+import { useDeferredTables } from "@/contexts/store";
 import { useStatusTime } from "@/contexts/useStatusTime";
 import {
   type BookingFilter,
@@ -30,8 +30,7 @@ export function BookingsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = usePanelNavigation();
   const { canCreateBooking } = usePermissions();
-  const bookings = useTable("bookings");
-  const clients = useTable("clients");
+  const { bookings, clients } = useDeferredTables();
   const now = useStatusTime();
   const [query, setQuery] = useState("");
   const deferredQuery = useDeferredValue(query);

@@ -1,6 +1,6 @@
 import type { Member } from "@/lib/api/types";
 import { readHistory, writeHistory } from "@/lib/reminders/history";
-import { planReminders, type PushRegistration } from "@/lib/reminders/plan";
+import { planNearestReminders, type PushRegistration } from "@/lib/reminders/plan";
 import { listReminders, type Reminder } from "@/lib/reminders/reminders";
 import type { Tables } from "@/lib/sync/tables";
 import type { LocalNotification, Services } from "@/services/types";
@@ -60,8 +60,11 @@ export class ReminderScheduler {
     const { tables, member, hasPermission, pushRegistration, clockOffsetMs } = input;
     const history = await readHistory(storage, member.id);
     const now = Date.now() + clockOffsetMs;
-    const reminders = hasPermission ? listReminders(tables, member, now) : [];
-    const plan = planReminders({ reminders, history, pushRegistration, now });
+    const plan = planNearestReminders(
+      (lastTriggerDate) =>
+        hasPermission ? listReminders(tables, member, now, lastTriggerDate) : [],
+      { history, pushRegistration, now },
+    );
 
     this.throwIfStopped();
     await this.replaceSchedule(plan.scheduled, input);

@@ -8,7 +8,7 @@ import { Column } from "@/components/layout";
 import { ScreenList } from "@/components/screen/ScreenList";
 import { SyncRefreshControl } from "@/components/screen/SyncRefreshControl";
 import { useToday } from "@/contexts/clock";
-import { useTables } from "@/contexts/store";
+import { useDeferredTables } from "@/contexts/store";
 import { useFormatters } from "@/contexts/useFormatters";
 import { useStatusTime } from "@/contexts/useStatusTime";
 import type { Booking } from "@/lib/api/types";
@@ -25,7 +25,7 @@ import { TotalCards } from "./components/TotalCards";
 export function PaymentsScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatInteger } = useFormatters();
-  const tables = useTables();
+  const tables = useDeferredTables();
   const now = useStatusTime();
   const today = useToday();
   const [listName, setListName] = useState<ListName>("due");

@@ -1,11 +1,11 @@
-import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ListCard } from "@/components/ListCard";
 import { TextButton } from "@/components/TextButton";
 import { useNow } from "@/contexts/clock";
 import { useMember } from "@/contexts/membership";
-import { useTables } from "@/contexts/store";
+import { useDeferredTables } from "@/contexts/store";
 import { listActiveReminders } from "@/lib/reminders/reminders";
 
 import { useNotificationPermission } from "../useNotificationPermission";
@@ -19,7 +19,7 @@ const PAGE_SIZE = 20;
 /** One line that expands into the reminders. It starts expanded if the phone cannot notify. */
 export function CalendarReminders(): ReactNode {
   const { t } = useTranslation();
-  const tables = useDeferredValue(useTables());
+  const tables = useDeferredTables();
   const member = useMember();
   const now = useNow();
   const { permission = "granted" } = useNotificationPermission();

@@ -10,7 +10,7 @@ import { IconButton } from "@/components/IconButton";
 import { Column, Row } from "@/components/layout";
 import { type ColorName, spacing } from "@/constants/theme";
 import { useToday } from "@/contexts/clock";
-import { useTables } from "@/contexts/store";
+import { useDeferredTables } from "@/contexts/store";
 import { useColors } from "@/contexts/theme";
 import { useFormatters } from "@/contexts/useFormatters";
 import { useStatusTime } from "@/contexts/useStatusTime";
@@ -28,7 +28,7 @@ const EMPTY_TOTALS = { paidAmount: 0, balance: 0 };
 export function EventMonthChart(): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatDate } = useFormatters();
-  const tables = useTables();
+  const tables = useDeferredTables();
   const now = useStatusTime();
   const currentMonth = getMonth(useToday());
   const barCount = useWindowDimensions().width >= WIDE_WINDOW_WIDTH ? 7 : 6;

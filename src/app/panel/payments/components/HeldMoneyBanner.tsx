@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { usePanelNavigation } from "@/app/navigation/routes";
 import { Banner } from "@/components/Banner";
 import { useActionMenu } from "@/components/sheets/useActionMenu";
-import { useTables } from "@/contexts/store";
+import { useDeferredTables } from "@/contexts/store";
 import { useFormatters } from "@/contexts/useFormatters";
 import { useStatusTime } from "@/contexts/useStatusTime";
 import { listUndecidedRefunds } from "@/lib/money/overview";
@@ -20,7 +20,7 @@ export function HeldMoneyBanner(): ReactNode {
   const { formatAmount, formatDate } = useFormatters();
   const navigation = usePanelNavigation();
   const showActionMenu = useActionMenu();
-  const tables = useTables();
+  const tables = useDeferredTables();
   const undecidedRefunds = listUndecidedRefunds(tables, useStatusTime());
   const heldAmount = undecidedRefunds.reduce((sum, { summary }) => sum + summary.paidAmount, 0);
   const question = t("payments.refund.undecided");

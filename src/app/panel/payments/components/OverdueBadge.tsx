@@ -1,15 +1,14 @@
-import { type ReactNode, useDeferredValue, useMemo } from "react";
+import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Badge } from "@/components/Badge";
-import { useTables } from "@/contexts/store";
+import { useDeferredTables } from "@/contexts/store";
 import { useStatusTime } from "@/contexts/useStatusTime";
 import { countOverdue } from "@/lib/money/dues";
 
 export function OverdueBadge(): ReactNode {
   const { t } = useTranslation();
-  // The closed drawer stays mounted, and its count must not delay the visible screen.
-  const tables = useDeferredValue(useTables());
+  const tables = useDeferredTables();
   const now = useStatusTime();
   const count = useMemo(() => countOverdue(tables, now), [tables, now]);
   if (count === 0) return null;

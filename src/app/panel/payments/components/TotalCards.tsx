@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -8,7 +8,7 @@ import { SectionTitle } from "@/components/SectionTitle";
 import { Column, Row } from "@/components/layout";
 import { type ColorName, spacing } from "@/constants/theme";
 import { useToday } from "@/contexts/clock";
-import { useTable } from "@/contexts/store";
+import { useDeferredTables } from "@/contexts/store";
 import { useFormatters } from "@/contexts/useFormatters";
 import type { Due } from "@/lib/money/dues";
 import { DUE_PERIODS, sumDuesByPeriod, sumReceivedByMethod } from "@/lib/money/overview";
@@ -20,7 +20,9 @@ export function TotalCards({ dues }: { dues: readonly Due[] }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const today = useToday();
-  const receivedByMethod = sumReceivedByMethod(useTable("payments"), getMonth(today));
+  const { payments } = useDeferredTables();
+  const month = getMonth(today);
+  const receivedByMethod = useMemo(() => sumReceivedByMethod(payments, month), [payments, month]);
   const duesByPeriod = sumDuesByPeriod(dues, today);
   return (
     <Row align="stretch" gap={spacing.small} canWrap>
