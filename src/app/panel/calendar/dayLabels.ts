@@ -11,15 +11,31 @@ export function describeDate(date: string): string {
   return formatDate(date, "weekdayDayMonth", getCurrentLanguage()).replace(",", "");
 }
 
-export function describeSession(session: HallSession, status: SlotStatus): string {
-  return `${i18n.t(`calendar.session.${session}`)} ${i18n.t(`calendar.status.${status}`)}`;
+/** A month repeats a few descriptions some sixty times, and `i18n.t` is slow. */
+const cachedDescriptions = new Map<string, string>();
+
+/** `freeHallCount` replaces the status, as in "evening 2 halls free". */
+export function describeSession(
+  session: HallSession,
+  status: SlotStatus,
+  freeHallCount?: number,
+): string {
+  const cacheKey = [getCurrentLanguage(), session, status, freeHallCount].join("/");
+  let description = cachedDescriptions.get(cacheKey);
+  if (description === undefined) {
+    const statusText =
+      freeHallCount === undefined
+        ? i18n.t(`calendar.status.${status}`)
+        : i18n.t("calendar.freeHallCount", { count: freeHallCount });
+    description = `${i18n.t(`calendar.session.${session}`)} ${statusText}`;
+    cachedDescriptions.set(cacheKey, description);
+  }
+  return description;
 }
 
 export function describeSessions(summaries: readonly SessionSummary[], hasCounts = false): string {
-  const descriptions = summaries.map(({ session, status, freeHallCount: count }) =>
-    hasCounts && status === "free"
-      ? `${i18n.t(`calendar.session.${session}`)} ${i18n.t("calendar.freeHallCount", { count })}`
-      : describeSession(session, status),
+  const descriptions = summaries.map(({ session, status, freeHallCount }) =>
+    describeSession(session, status, hasCounts && status === "free" ? freeHallCount : undefined),
   );
   return descriptions.join(", ");
 }
