@@ -154,6 +154,15 @@ def test_erasing_again_returns_204(owner_client, client):
     assert erase_client(owner_client, client).status_code == 204
 
 
+def test_erasing_again_clears_notes_that_synced_after_the_erasure(owner_client, client, booking):
+    erase_client(owner_client, client)
+    patch_booking(owner_client, booking, notes="İlknur arayacak").raise_for_status()
+
+    erase_client(owner_client, client)
+
+    assert get_booking(owner_client, booking)["notes"] == ""
+
+
 def test_staff_cannot_erase_a_client(staff_client, client):
     assert erase_client(staff_client, client).status_code == 403
 
