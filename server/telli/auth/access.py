@@ -39,6 +39,14 @@ class Caller:
         return begin_business_read(self.context, self.member.business_id, actor=self.member)
 
     @contextmanager
+    def begin_single_read(self) -> Iterator[BusinessScope]:
+        """For a read of one statement, which sees one snapshot without a transaction."""
+        self.require_permission()
+        with self.context.database.autocommit_sessionmaker() as db_session:
+            now = self.context.clock()
+            yield BusinessScope(db_session, self.member.business_id, now, self.member)
+
+    @contextmanager
     def begin_write(self, *, is_allowed_after_trial: bool = False) -> Iterator[WriteScope]:
         business_id = self.member.business_id
         with begin_business_write(self.context, business_id, actor=self.member) as scope:

@@ -24,7 +24,7 @@ def list_bookings(
         Filter(Booking.date, operator.ge, query.date_from),
         Filter(Booking.date, operator.le, query.date_to),
     ]
-    with caller.begin_read() as scope:
+    with caller.begin_single_read() as scope:
         return fetch_page(scope, Booking, query, BookingRecord, filters)
 
 
