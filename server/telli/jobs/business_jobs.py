@@ -11,6 +11,8 @@ from telli.bookings.expiry import complete_past_bookings, expire_options
 from telli.bookings.models import Booking, BookingStatus
 from telli.businesses.models import Business, BusinessStatus
 from telli.clock import get_business_date
+from telli.notifications.models import Notification
+from telli.notifications.service import delete_old_notifications, select_old_notifications
 from telli.reminders.service import select_due_warnings, warn_about_expiring_options
 from telli.tenancy.scopes import WriteScope
 
@@ -44,6 +46,10 @@ def select_businesses_with_ended_trial(now: datetime) -> Select[UUID]:
     )
 
 
+def select_businesses_with_old_notifications(now: datetime) -> Select[UUID]:
+    return select_old_notifications(now).with_only_columns(Notification.business_id)
+
+
 def expire_trial(scope: WriteScope) -> None:
     scope.business.status = BusinessStatus.EXPIRED
 
@@ -53,4 +59,5 @@ BUSINESS_JOBS = (
     BusinessJob(select_businesses_with_past_bookings, complete_past_bookings),
     BusinessJob(select_businesses_with_due_warnings, warn_about_expiring_options),
     BusinessJob(select_businesses_with_ended_trial, expire_trial),
+    BusinessJob(select_businesses_with_old_notifications, delete_old_notifications),
 )

@@ -29,6 +29,7 @@ class Notification(SyncedModel):
         Index(None, "business_id", "booking_id"),
         Index(None, "business_id", "offer_id"),
         Index(None, "business_id", "waitlist_entry_id"),
+        Index(None, "deleted_at", "created_at"),
     )
 
     member_id: Mapped[UUID]

@@ -41,3 +41,17 @@ def test_update_notification_works_after_the_trial(owner_client, notification, c
     clock.advance_time(timedelta(days=16))
 
     assert mark_as_read(owner_client, notification).status_code == 200
+
+
+@pytest.mark.parametrize(("age_days", "expected_count"), [(89, 1), (90, 0)])
+def test_job_deletes_a_notification_after_90_days(
+    context, owner_client, notification, clock, age_days, expected_count
+):
+    clock.advance_time(timedelta(days=1))
+    # An auth session ends after 90 days without a request.
+    owner_client.get("/me")
+    clock.advance_time(timedelta(days=age_days - 1))
+
+    run_business_jobs(context)
+
+    assert list_notifications(owner_client).count(notification) == expected_count
