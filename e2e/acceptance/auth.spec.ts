@@ -1,17 +1,14 @@
 import type { Page } from "@playwright/test";
 
 import { HALL_SESSIONS } from "@/lib/availability/slots";
-import { getBusinessDate } from "@/lib/dates";
 import { getMonth, getMonthRange, listDates } from "@/lib/months";
 
-import { getButton, getField, openApp, openFromMenu, t } from "../support/app";
+import { getButton, getField, getHeading, getRow, openApp, openFromMenu, t } from "../support/app";
 import {
-  dropNextResponse,
   enterMailedCode,
-  getHeading,
-  getRow,
   signInWithCode,
   signInWithPassword,
+  signOut,
   signUp,
   submitBusiness,
   submitInviteCode,
@@ -20,19 +17,23 @@ import { expectSessionStatus } from "../support/calendar";
 import { createBusiness } from "../support/devServer";
 import { expect, test } from "../support/fixtures";
 import { createInvite } from "../support/team";
+import { dropNextResponse } from "../support/sync";
 
 async function retryAfterFailure(page: Page, buttonName: string) {
   await expect(page.getByText(t("errors.request.unreachable"))).toBeVisible();
   await getButton(page, buttonName).click();
 }
 
-test("check 1: a new business has an all-free calendar and 15 trial days", async ({ page }) => {
+test("check 1: a new business has an all-free calendar and 15 trial days", async ({
+  page,
+  today,
+}) => {
   await openApp(page);
   await signUp(page, "Nilüfer Aksoy");
 
   await submitBusiness(page);
 
-  const month = getMonth(getBusinessDate(Date.now()));
+  const month = getMonth(today);
   for (const date of listDates(getMonthRange(month))) {
     for (const session of HALL_SESSIONS) await expectSessionStatus(page, date, session, "free");
   }
@@ -61,12 +62,7 @@ test("a forgotten password is replaced with one that signs in", async ({ page })
   await getField(page, t("auth.newPassword.label")).fill(password);
   await getButton(page, t("auth.newPassword.submit")).click();
 
-  await openFromMenu(page, "Settings");
-  await getButton(page, t("account.signOut.action")).click();
-  await page
-    .getByRole("dialog")
-    .getByRole("button", { name: t("account.signOut.action") })
-    .click();
+  await signOut(page);
   await signInWithPassword(page, { email, password });
   await expect(getHeading(page, "Lale Davet")).toBeVisible();
 });

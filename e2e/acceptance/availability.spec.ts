@@ -2,21 +2,13 @@ import { randomUUID } from "node:crypto";
 
 import type { Page } from "@playwright/test";
 
-import { readBody } from "@/lib/api/apiClient";
-import { addDays, getBusinessDate } from "@/lib/dates";
+import { addDays } from "@/lib/dates";
 
-import { getButton, getField, openApp, t } from "../support/app";
+import { getButton, getField, getRadio, openApp, t } from "../support/app";
 import { getFreeSlots, getPeriodButton } from "../support/availability";
-import { createBooking, openBooking } from "../support/bookings";
-import { getRadio } from "../support/calendar";
-import { createBusiness, createMemberApiClient, type Login } from "../support/devServer";
+import { createBooking, fetchBookings, openBooking } from "../support/bookings";
+import { createBusiness, createMemberApiClient } from "../support/devServer";
 import { expect, test } from "../support/fixtures";
-
-const today = getBusinessDate(Date.now());
-
-async function listBookings(login: Login) {
-  return (await readBody(createMemberApiClient(login).GET("/bookings"))).items;
-}
 
 /** Returns a function that reads how many taps the page has received since this call. */
 async function startCountingTaps(page: Page) {
@@ -30,6 +22,7 @@ async function startCountingTaps(page: Page) {
 
 test("check 10: with 5 free sessions in the next 90 days, the shared list has 5 lines", async ({
   page,
+  today,
 }) => {
   const { owner } = await createBusiness("empty");
   await createMemberApiClient(owner).POST("/hall-closures", {
@@ -55,6 +48,7 @@ test("check 10: with 5 free sessions in the next 90 days, the shared list has 5 
 
 test("a Saturday evening in July for 400 is held within 8 taps of the Calendar", async ({
   page,
+  today,
 }) => {
   // In the last days of July, the month may have no Saturday left.
   const isEndOfJuly = today.slice(5) > "07-25" && today.slice(5) < "08";
@@ -77,7 +71,7 @@ test("a Saturday evening in July for 400 is held within 8 taps of the Calendar",
   await getButton(page, t("bookingForm.saveOption")).click();
 
   await expect
-    .poll(() => listBookings(owner))
+    .poll(() => fetchBookings(owner))
     .toMatchObject([
       {
         status: "option",
@@ -89,7 +83,7 @@ test("a Saturday evening in July for 400 is held within 8 taps of the Calendar",
   expect(await readTapCount()).toBeLessThanOrEqual(8);
 });
 
-test("a moved booking has its new date on the server", async ({ page }) => {
+test("a moved booking has its new date on the server", async ({ page, today }) => {
   const { owner } = await createBusiness("empty");
   const { date } = await createBooking(owner, {
     date: addDays(today, 60),
@@ -103,6 +97,6 @@ test("a moved booking has its new date on the server", async ({ page }) => {
   await getButton(page, t("availability.move.confirm")).click();
 
   await expect
-    .poll(() => listBookings(owner))
+    .poll(() => fetchBookings(owner))
     .toMatchObject([{ date: `${date.slice(0, 7)}-01`, session: "day" }]);
 });

@@ -1,26 +1,22 @@
-import { readBody } from "@/lib/api/apiClient";
-import { addDays, getBusinessDate } from "@/lib/dates";
+import { addDays } from "@/lib/dates";
 
-import { getButton, openApp, t } from "../support/app";
+import { getButton, getRadio, openApp, t } from "../support/app";
 import {
   createBooking,
+  fetchBookings,
   fillBookingForm,
   openBooking,
   runBookingMenuAction,
 } from "../support/bookings";
-import { expectSessionStatus, getRadio, startBooking } from "../support/calendar";
-import { createBusiness, createMemberApiClient, type Login } from "../support/devServer";
+import { expectSessionStatus, startBooking } from "../support/calendar";
+import { createBusiness, createMemberApiClient } from "../support/devServer";
 import { expect, test } from "../support/fixtures";
 
-const TODAY = getBusinessDate(Date.now());
 const EVENT_DATE = `${new Date().getFullYear() + 1}-06-20`;
-
-async function fetchBookings(login: Login) {
-  return (await readBody(createMemberApiClient(login).GET("/bookings"))).items;
-}
 
 test("check 2: saving an option that expires in 3 days turns its half-cell amber", async ({
   page,
+  today,
 }) => {
   const { owner } = await createBusiness("empty");
   await openApp(page, owner);
@@ -33,7 +29,7 @@ test("check 2: saving an option that expires in 3 days turns its half-cell amber
   await expectSessionStatus(page, EVENT_DATE, "day", "free");
   await expect
     .poll(() => fetchBookings(owner))
-    .toMatchObject([{ status: "option", optionExpiresAt: `${addDays(TODAY, 3)}T20:59:00Z` }]);
+    .toMatchObject([{ status: "option", optionExpiresAt: `${addDays(today, 3)}T20:59:00Z` }]);
 });
 
 test("check 3: booking a held slot is refused with a conflict message", async ({ page }) => {

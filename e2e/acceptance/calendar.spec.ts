@@ -1,4 +1,4 @@
-import { addDays, getBusinessDate } from "@/lib/dates";
+import { addDays } from "@/lib/dates";
 import { formatDate } from "@/lib/formatting";
 import { addMonths, getMonth, getYear } from "@/lib/months";
 
@@ -15,9 +15,7 @@ import { createBusiness } from "../support/devServer";
 import { API_URL } from "../support/environment";
 import { expect, test } from "../support/fixtures";
 
-const today = getBusinessDate(Date.now());
-
-test("a colleague's booking colours its session on the open Calendar", async ({ page }) => {
+test("a colleague's booking colours its session on the open Calendar", async ({ page, today }) => {
   const { owner, staff } = await createBusiness("empty");
   const date = addDays(today, 400);
   await openApp(page, owner);
@@ -30,7 +28,7 @@ test("a colleague's booking colours its session on the open Calendar", async ({ 
   await expect(marker).toHaveCSS("background-color", "rgb(2, 122, 58)");
 });
 
-test("swiping the grid to the left shows the next month", async ({ page }) => {
+test("swiping the grid to the left shows the next month", async ({ page, today }) => {
   await openApp(page, (await createBusiness("empty")).owner);
   const { y } = await getDayCell(page, today).evaluate((cell) => cell.getBoundingClientRect());
   const cdpSession = await page.context().newCDPSession(page);
@@ -45,7 +43,7 @@ test("swiping the grid to the left shows the next month", async ({ page }) => {
   await expect(getMonthButton(page)).toHaveText(formatDate(nextMonth, "monthYear", "en"));
 });
 
-test("a holiday keeps its name after a restart without the server", async ({ page }) => {
+test("a holiday keeps its name after a restart without the server", async ({ page, today }) => {
   await openApp(page, (await createBusiness("empty")).owner);
   const republicDay = `${getYear(today)}-10-29`;
   await showMonth(page, republicDay);

@@ -11,6 +11,7 @@ import {
   PRICED_CLIENT_NAME,
   submitPayment,
 } from "../support/payments";
+import { dropNextResponse } from "../support/sync";
 
 async function openPricedBooking(page: Page, role: "owner" | "staff") {
   const business = await createBusiness("empty");
@@ -69,14 +70,7 @@ test("digits typed in the middle of an amount stay in order", async ({ page }) =
 
 test("a payment whose response was lost counts once", async ({ page }) => {
   const { owner, bookingId } = await openPricedBooking(page, "owner");
-  await page.route(
-    `${API_URL}/payments`,
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await dropNextResponse(page, "/payments");
   // A pull would tell the device that the payment arrived, and it would not send it again.
   await page.route(`${API_URL}/sync*`, (route) => route.abort());
   const retryResponse = page.waitForResponse(`${API_URL}/payments`);

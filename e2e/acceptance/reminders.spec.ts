@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { DAY_MS, SECOND_MS } from "@/constants/time";
 
-import { getButton, openApp, openFromMenu, t } from "../support/app";
+import { getButton, openApp, t } from "../support/app";
 import { createBooking } from "../support/bookings";
 import { expectSessionStatus, getDayCell, showMonth } from "../support/calendar";
 import {
@@ -22,6 +22,7 @@ import {
   saveFirstBooking,
   setPreviewOptions,
 } from "../support/notifications";
+import { signOut } from "../support/auth";
 
 const PUSH_TOKEN = { token: "device-token", platform: "android" } as const;
 
@@ -149,13 +150,8 @@ test("signing out leaves no reminder scheduled", async ({ page }) => {
   await createBooking(owner);
   await openApp(page, owner);
   await expect.poll(() => listScheduledNotifications(page)).toHaveLength(1);
-  await openFromMenu(page, "Settings");
-  await getButton(page, t("account.signOut.action")).click();
 
-  await page
-    .getByRole("dialog")
-    .getByRole("button", { name: t("account.signOut.action") })
-    .click();
+  await signOut(page);
 
   await expect.poll(() => listScheduledNotifications(page)).toEqual([]);
 });

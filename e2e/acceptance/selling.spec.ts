@@ -18,6 +18,7 @@ import {
   readSentLink,
   uploadLogo,
 } from "../support/selling";
+import { dropNextResponse } from "../support/sync";
 
 const PACKAGE_NAMES = ["Altın Menü", "Gümüş Menü", "Kokteyl Menü"];
 
@@ -68,14 +69,7 @@ test("the offer page has no accessibility violation", async ({ page }) => {
 });
 
 test("a retry after a lost response creates one offer", async ({ page }) => {
-  await page.route(
-    `${API_URL}/offers`,
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await dropNextResponse(page, "/offers");
   await sendOfferToNewClient(page);
   await expect(page.getByText("This needs a connection.")).toBeVisible();
 

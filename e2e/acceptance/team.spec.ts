@@ -1,20 +1,13 @@
-import type { Page } from "@playwright/test";
-
-import { getButton, openApp, t } from "../support/app";
-import { getHeading, getRow, signUp, submitInviteCode } from "../support/auth";
+import { getButton, getHeading, getRow, openApp, t } from "../support/app";
+import { signUp, submitInviteCode } from "../support/auth";
 import { createBusiness } from "../support/devServer";
-import { expect, test as baseTest } from "../support/fixtures";
+import { expect, test } from "../support/fixtures";
 import { openTeam } from "../support/team";
 
-const test = baseTest.extend<{ staffPage: Page }>({
-  async staffPage({ browser }, runTest) {
-    const staffPage = await browser.newPage();
-    await runTest(staffPage);
-    await staffPage.close();
-  },
-});
-
-test("staff join with an invite code and appear in the team", async ({ page, staffPage }) => {
+test("staff join with an invite code and appear in the team", async ({
+  page,
+  otherPage: staffPage,
+}) => {
   await openTeam(page, (await createBusiness("empty")).owner);
   await getButton(page, t("team.invite.action")).click();
   await getButton(page, t("team.invite.create")).click();
@@ -34,7 +27,10 @@ test("staff join with an invite code and appear in the team", async ({ page, sta
   await expect(page.getByText(t("team.noInvites"))).toBeVisible();
 });
 
-test("a withdrawn permission shows on the staff phone at once", async ({ page, staffPage }) => {
+test("a withdrawn permission shows on the staff phone at once", async ({
+  page,
+  otherPage: staffPage,
+}) => {
   const { owner, staff } = await createBusiness("empty");
   await openApp(staffPage, staff);
   await expect(getButton(staffPage, t("calendar.newBooking"))).toBeVisible();
@@ -47,7 +43,7 @@ test("a withdrawn permission shows on the staff phone at once", async ({ page, s
   await expect(getButton(staffPage, t("calendar.shareFreeDays"))).toBeVisible();
 });
 
-test("a removed member's phone is signed out at once", async ({ page, staffPage }) => {
+test("a removed member's phone is signed out at once", async ({ page, otherPage: staffPage }) => {
   const { owner, staff } = await createBusiness("empty");
   await openApp(staffPage, staff);
   await openTeam(page, owner);

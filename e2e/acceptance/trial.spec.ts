@@ -1,7 +1,6 @@
 import { HOUR_MS } from "@/constants/time";
 
-import { getButton, openApp, openFromMenu, t } from "../support/app";
-import { getRadio } from "../support/calendar";
+import { getButton, getRadio, openApp, openFromMenu, t } from "../support/app";
 import { createBusiness, createMemberApiClient, setTrial } from "../support/devServer";
 import { expect, test } from "../support/fixtures";
 import { getInstant } from "../support/notifications";

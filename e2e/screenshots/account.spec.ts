@@ -1,7 +1,7 @@
 import { createApiClient } from "@/lib/api/apiClient";
 
-import { getButton, getField, openApp, t } from "../support/app";
-import { getHeading, getRow, openAccount } from "../support/auth";
+import { getButton, getField, getHeading, getRow, openApp, t } from "../support/app";
+import { openAccount } from "../support/auth";
 import { createBusiness, server } from "../support/devServer";
 import { expect, test } from "../support/fixtures";
 

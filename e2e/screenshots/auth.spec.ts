@@ -1,11 +1,9 @@
 import { TRIAL_DAY_COUNT } from "@/lib/trial";
 
-import { getButton, getField, openApp, t } from "../support/app";
+import { getButton, getField, getHeading, getRow, openApp, t } from "../support/app";
 import {
   createEmailAddress,
   enterMailedCode,
-  getHeading,
-  getRow,
   signInWithCode,
   signInWithPassword,
   submitInviteCode,
@@ -25,6 +23,12 @@ test("sign-in and sign-up", async ({ page, saveScreenshot }) => {
   await getRow(page, t("auth.signIn.startTrial", { days: TRIAL_DAY_COUNT })).click();
   await expect(getHeading(page, t("auth.signUp.title"))).toBeVisible();
   await saveScreenshot("auth-sign-up");
+
+  await getField(page, t("auth.name")).fill("Nilüfer Aksoy");
+  await getField(page, t("auth.signUp.password")).fill("yeni şifrem 2027");
+  await getButton(page, t("auth.signUp.submit")).click();
+  await expect(page.getByText(t("auth.code.existingAccount"))).toBeVisible();
+  await saveScreenshot("auth-sign-up-code");
 });
 
 test("revoked sign-in", async ({ page, saveScreenshot }) => {
@@ -68,6 +72,11 @@ test("onboarding", async ({ page, saveScreenshot }) => {
   await getButton(page, t("auth.continue")).click();
   await expect(getHeading(page, t("auth.welcome.title"))).toBeVisible();
   await saveScreenshot("onboarding-welcome");
+
+  await getButton(page, t("account.deletion.title")).click();
+  await expect(page.getByText(t("account.deletion.nonMember.message"))).toBeVisible();
+  await saveScreenshot("onboarding-account-deletion");
+  await getButton(page, t("common.back")).click();
 
   await getRow(page, t("auth.welcome.create")).click();
   await expect(getHeading(page, t("auth.business.title"))).toBeVisible();

@@ -1,9 +1,8 @@
 import { randomUUID } from "node:crypto";
 
-import { getButton, getField, openApp, t } from "../support/app";
+import { getButton, getField, getRadio, openApp, t } from "../support/app";
 import { getFreeSlots, getPeriodButton } from "../support/availability";
 import { createBooking, openBooking } from "../support/bookings";
-import { getRadio } from "../support/calendar";
 import { createBusiness, createMemberApiClient } from "../support/devServer";
 import { expect, test } from "../support/fixtures";
 

@@ -1,8 +1,7 @@
 import { addDays, getBusinessDate } from "@/lib/dates";
 
-import { getButton, getField, openApp, openFromMenu, pickDate, t } from "../support/app";
+import { getButton, getField, getRadio, openApp, openFromMenu, pickDate, t } from "../support/app";
 import { createBooking, fillBookingForm, openFirstBooking } from "../support/bookings";
-import { getRadio } from "../support/calendar";
 import { createBusiness } from "../support/devServer";
 import { expect, test } from "../support/fixtures";
 

@@ -1,11 +1,10 @@
-import { getButton, openApp, openFromMenu, t } from "../support/app";
+import { getButton, getRadio, openApp, openFromMenu, t } from "../support/app";
 import {
   createBooking,
   openBooking,
   openFirstBooking,
   runBookingMenuAction,
 } from "../support/bookings";
-import { getRadio } from "../support/calendar";
 import { createBusiness, setTrial } from "../support/devServer";
 import { expect, test } from "../support/fixtures";
 

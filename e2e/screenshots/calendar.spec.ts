@@ -5,12 +5,11 @@ import { readBody } from "@/lib/api/apiClient";
 import { getBusinessDate } from "@/lib/dates";
 import { getYear } from "@/lib/months";
 
-import { getButton, getField, openApp, t } from "../support/app";
+import { getButton, getField, getRadio, openApp, t } from "../support/app";
 import {
   expectSessionStatus,
   getDayCell,
   getMonthButton,
-  getRadio,
   openDay,
   showMonth,
   startBooking,

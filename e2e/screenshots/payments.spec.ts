@@ -1,8 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { getButton, getField, openApp, openFromMenu, t } from "../support/app";
+import { getButton, getField, getRadio, openApp, openFromMenu, t } from "../support/app";
 import { openBooking } from "../support/bookings";
-import { getRadio } from "../support/calendar";
 import { createBusiness, setTrial } from "../support/devServer";
 import { expect, test } from "../support/fixtures";
 import {

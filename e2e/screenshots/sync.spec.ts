@@ -74,11 +74,16 @@ test("field errors and a refusal", async ({ page, saveScreenshot }) => {
 
   await restartWithQueue(page, staff, [
     buildBookingUpdate({ guestCount: 900 }, id),
+    buildBookingUpdate({ notes: "Havai fişek yok" }, id),
     { entity: "halls", op: "update", recordId: hallId, payload: { capacity: 900 } },
   ]);
 
   await openPendingChanges(page, getSyncBanner(page, "rejected", 2));
   await saveScreenshot("sync-field-errors");
+
+  await getButton(page, t("sync.pending.discard")).first().click();
+  await expect(getButton(page, t("sync.discard.cancel"))).toBeInViewport({ ratio: 1 });
+  await saveScreenshot("sync-discard-edit");
 });
 
 test("a server that does not answer", async ({ page, saveScreenshot }) => {

@@ -1,5 +1,4 @@
-import { getButton, t } from "../support/app";
-import { getHeading, getRow } from "../support/auth";
+import { getButton, getHeading, getRow, t } from "../support/app";
 import { createBusiness, createMemberApiClient, setTrial } from "../support/devServer";
 import { expect, test } from "../support/fixtures";
 import { createInvite, openTeam } from "../support/team";

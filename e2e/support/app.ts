@@ -37,6 +37,19 @@ export function getField(page: Page, name: string) {
   return page.getByRole("textbox", { name, exact: true });
 }
 
+export function getHeading(page: Page, name: string) {
+  return page.getByRole("heading", { name, exact: true });
+}
+
+/** Returns a button whose name has more text than `title`, such as a row with a subtitle. */
+export function getRow(page: Page, title: string) {
+  return page.getByRole("button", { name: title });
+}
+
+export function getRadio(page: Page, name: string) {
+  return page.getByRole("radio", { name, exact: true });
+}
+
 export async function openFromMenu(page: Page, screenName: keyof DrawerParamList) {
   await getButton(page, t("common.openMenu")).click();
   await page.getByRole("tab", { name: t(`navigation.${screenName}`) }).click();
@@ -46,8 +59,4 @@ export async function pickDate(page: Page, label: string, date: string) {
   await getButton(page, new RegExp(`^${label}: `)).click();
   await page.locator("input[type=date]").fill(date);
   await getButton(page, t("common.done")).click();
-}
-
-export async function selectOption(page: Page, name: string, label: string) {
-  await page.getByRole("combobox", { name, exact: true }).selectOption({ label });
 }

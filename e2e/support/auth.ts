@@ -4,20 +4,11 @@ import { expect, type Page } from "@playwright/test";
 
 import { TRIAL_DAY_COUNT } from "@/lib/trial";
 
-import { getButton, getField, openFromMenu, t } from "./app";
+import { getButton, getField, getRow, openFromMenu, t } from "./app";
 import { listMailedCodes, type Login } from "./devServer";
 
 export function createEmailAddress() {
   return `${randomUUID().slice(0, 8)}@telli.example`;
-}
-
-export function getHeading(page: Page, name: string) {
-  return page.getByRole("heading", { name, exact: true });
-}
-
-/** Returns a button whose name has more text than `title`, such as a row with a subtitle. */
-export function getRow(page: Page, title: string) {
-  return page.getByRole("button", { name: title });
 }
 
 /** Waits for the first code mailed to `email` and types it. */
@@ -67,14 +58,9 @@ export async function openAccount(page: Page) {
   await getButton(page, t("settings.account")).click();
 }
 
-/** Lets the server handle the next request for `path`, and drops its response. */
-export async function dropNextResponse(page: Page, path: string) {
-  await page.route(
-    `**${path}`,
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+export async function signOut(page: Page) {
+  const name = t("account.signOut.action");
+  await openFromMenu(page, "Settings");
+  await getButton(page, name).click();
+  await page.getByRole("dialog").getByRole("button", { name }).click();
 }

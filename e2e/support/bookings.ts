@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { expect, type Page } from "@playwright/test";
 
+import { readBody } from "@/lib/api/apiClient";
 import type { Schemas } from "@/lib/api/types";
 import type { BookingFilter } from "@/lib/bookings/list";
 import { addDays, getBusinessDate } from "@/lib/dates";
@@ -39,6 +40,10 @@ export async function createBooking(
   } satisfies Schemas["BookingCreate"];
   await apiClient.POST("/bookings", { body });
   return body;
+}
+
+export async function fetchBookings(login: Login) {
+  return (await readBody(createMemberApiClient(login).GET("/bookings"))).items;
 }
 
 /** Opens the first booking of `clientName` from any screen that has the menu button. */

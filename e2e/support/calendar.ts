@@ -7,11 +7,7 @@ import type { SlotStatus } from "@/lib/availability/slots";
 import { formatDate } from "@/lib/formatting";
 import { getYear } from "@/lib/months";
 
-import { getButton, t } from "./app";
-
-export function getRadio(page: Page, name: string) {
-  return page.getByRole("radio", { name, exact: true });
-}
+import { getButton, getRadio, t } from "./app";
 
 /** Returns the month of `date` in the open month picker. */
 export function getMonthOption(page: Page, date: string) {

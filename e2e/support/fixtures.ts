@@ -1,21 +1,51 @@
-import { expect, test as baseTest } from "@playwright/test";
+import { setTimeout } from "node:timers/promises";
 
+import { expect, type Page, test as baseTest } from "@playwright/test";
+
+import { MINUTE_MS, SECOND_MS } from "@/constants/time";
 import { i18n } from "@/i18n";
+import { getBusinessDate } from "@/lib/dates";
+
+const MIDNIGHT_TIMEOUT_MS = 5 * MINUTE_MS;
 
 interface Fixtures {
+  /** Istanbul's date, which stays the same until the test ends. */
+  today: string;
+  /** A second phone, with a storage of its own. */
+  otherPage: Page;
   /** Saves `screenshots/<project>/<name>.png`. */
   saveScreenshot: (name: string) => Promise<void>;
 }
 
+async function expectNoPageErrors(page: Page, runTest: (page: Page) => Promise<void>) {
+  const pageErrors: Error[] = [];
+  page.on("pageerror", (error) => pageErrors.push(error));
+  await runTest(page);
+  expect(pageErrors).toEqual([]);
+}
+
 export const test = baseTest.extend<Fixtures>({
-  // Sets the language of `t`, and fails the test on an uncaught error in the app.
+  // Sets the language of `t`.
   async page({ page, locale }, runTest) {
     await i18n.changeLanguage(locale?.startsWith("tr") ? "tr" : "en");
-    const pageErrors: Error[] = [];
-    page.on("pageerror", (error) => pageErrors.push(error));
-    await runTest(page);
-    expect(pageErrors).toEqual([]);
+    await expectNoPageErrors(page, runTest);
   },
+
+  async otherPage({ browser }, runTest) {
+    const page = await browser.newPage();
+    await expectNoPageErrors(page, runTest).finally(() => page.close());
+  },
+
+  // Every test that could run across midnight starts after it.
+  today: [
+    async ({}, runTest, { timeout }) => {
+      while (getBusinessDate(Date.now() + timeout) !== getBusinessDate(Date.now())) {
+        await setTimeout(SECOND_MS);
+      }
+      await runTest(getBusinessDate(Date.now()));
+    },
+    { auto: true, timeout: MIDNIGHT_TIMEOUT_MS },
+  ],
 
   async saveScreenshot({ page }, runTest, { project }) {
     await runTest(async (name) => {

@@ -1,7 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { getButton, openFromMenu, pickDate, t } from "./app";
-import { getRadio } from "./calendar";
+import { getButton, getRadio, openFromMenu, pickDate, t } from "./app";
 
 export async function openHallSetting(page: Page, settingName: "halls" | "closures") {
   await openFromMenu(page, "Settings");

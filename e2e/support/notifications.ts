@@ -4,8 +4,9 @@ import { addDays, getBusinessDate } from "@/lib/dates";
 
 import type { PreviewOptions } from "../../dev/preview/types";
 
-import { getButton, getField, t } from "./app";
+import { getButton, t } from "./app";
 import { startBooking } from "./calendar";
+import { fillBookingForm } from "./bookings";
 
 /** Sets the simulated phone's state for the next page load. */
 export async function setPreviewOptions(page: Page, options: PreviewOptions) {
@@ -34,8 +35,6 @@ export function getInstant(offsetMs: number) {
 /** Books a wedding in ten days through the form, starting on the Calendar. */
 export async function saveFirstBooking(page: Page) {
   await startBooking(page, addDays(getBusinessDate(Date.now()), 10), "evening", "book");
-  await getField(page, t("clients.name")).fill("İlknur Işık");
-  await getField(page, t("clients.phone")).fill("0542 000 11 22");
-  await getField(page, t("bookingForm.guestCount")).fill("400");
+  await fillBookingForm(page, "İlknur Işık");
   await getButton(page, t("bookingForm.saveBooking")).click();
 }

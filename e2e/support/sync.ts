@@ -24,6 +24,18 @@ export async function blockServer(page: Page) {
   await page.routeWebSocket(/\/ws\/revisions$/, (socket) => socket.close());
 }
 
+/** Lets the server handle the next request for `path`, and drops its response. */
+export async function dropNextResponse(page: Page, path: string) {
+  await page.route(
+    `${API_URL}${path}`,
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+}
+
 /** From the app's next start. Unlike `setOffline`, it lets the browser load the app's own files. */
 export async function enableAirplaneMode(page: Page) {
   await blockServer(page);

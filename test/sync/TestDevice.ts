@@ -6,8 +6,7 @@ import type { Change } from "@/lib/sync/changes";
 import type { Unsubscribe } from "@/services/types";
 import { FakeNetwork } from "@test/FakeNetwork";
 import { FakeStorage } from "@test/FakeStorage";
-
-import type { Login } from "./TestServer";
+import type { Login } from "@test/createDevServerClient";
 
 /** A lost response belongs to a request that the server has committed. */
 export type RequestOutcome = "delivered" | "lostRequest" | "lostResponse";
@@ -127,7 +126,8 @@ export class TestDevice {
     const device = { name: null, languageCode: null, generateId: randomUUID };
     return new SyncEngine({
       services: { server, storage, network, device },
-      ...this.login,
+      memberId: this.login.memberId,
+      token: this.login.token,
       onSignOut: (cause) => (this.signOutCause = cause),
     });
   }

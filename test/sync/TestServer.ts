@@ -4,17 +4,12 @@ import { createServer } from "node:net";
 import { join } from "node:path";
 import { promisify } from "node:util";
 
-import { createApiClient } from "@/lib/api/apiClient";
+import { createDevServerClient } from "@test/createDevServerClient";
 
 const SERVER_DIRECTORY = join(__dirname, "../../server");
 const CONFIGURED_DATABASE_URL = process.env.DATABASE_URL ?? "postgresql:///telli_dev";
 
 const runProgram = promisify(execFile);
-
-export interface Login {
-  token: string;
-  memberId: string;
-}
 
 /** The development server in its own process, on a temporary PostgreSQL database. */
 export class TestServer {
@@ -41,31 +36,8 @@ export class TestServer {
     if (this.childProcess?.kill("SIGTERM")) await once(this.childProcess, "exit");
   }
 
-  createApiClient({ token }: Login) {
-    return createApiClient({ baseUrl: this.baseUrl, fetch }, { token });
-  }
-
-  async createBusiness() {
-    const response = await this.sendDevRequest("POST", "/businesses", { dataset: "empty" });
-    const business: { businessId: string; owner: Login; staff: Login } = await response.json();
-    return business;
-  }
-
-  /** Returns the same member's login with the token of a new auth session. */
-  async createLogin({ memberId }: Login): Promise<Login> {
-    const response = await this.sendDevRequest("POST", `/members/${memberId}/tokens`);
-    const { token }: Login = await response.json();
-    return { token, memberId };
-  }
-
-  async sendDevRequest(method: string, path: string, body?: object) {
-    const response = await fetch(`${this.baseUrl}/dev${path}`, {
-      method,
-      headers: { "Content-Type": "application/json" },
-      body: JSON.stringify(body),
-    });
-    if (!response.ok) throw new Error(`${method} /dev${path} returned status=${response.status}`);
-    return response;
+  get devClient() {
+    return createDevServerClient(this.baseUrl);
   }
 
   async dumpDatabase(dumpPath: string) {

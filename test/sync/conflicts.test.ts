@@ -113,11 +113,11 @@ describe("an option is confirmed offline", () => {
       buildBookingUpdate({ previousStatus: "option", status: "booked" }, optionId),
     );
   });
-  afterEach(() => server.sendDevRequest("PUT", "/clock", { offsetSeconds: 0 }));
+  afterEach(() => server.devClient.setClockOffset(0));
 
   async function expireOption() {
-    await server.sendDevRequest("PUT", "/clock", { offsetSeconds: (2 * HOUR_MS) / SECOND_MS });
-    await server.sendDevRequest("POST", "/run-jobs");
+    await server.devClient.setClockOffset((2 * HOUR_MS) / SECOND_MS);
+    await server.devClient.runJobs();
     const { bookings } = await business.fetchTables();
     expect(bookings.get(optionId)).toMatchObject({ cancellationCause: "expired" });
   }
@@ -154,8 +154,7 @@ describe("an option is confirmed offline", () => {
 });
 
 it("sends a change that waited for the trial after `telli activate`", async () => {
-  const trialPath = `/businesses/${business.businessId}/trial`;
-  await server.sendDevRequest("PUT", trialPath, { trialEndsAt: "2025-01-01T00:00:00Z" });
+  await server.devClient.setTrial(business, { trialEndsAt: "2025-01-01T00:00:00Z" });
   const client = buildClientCreate(randomUUID());
   await phone.saveChanges(client);
   expect(phone.state.queue).toMatchObject([{ status: "pending", attempts: 0 }]);

@@ -80,7 +80,7 @@ describe("three changes are queued and the auth session is revoked", () => {
 
   beforeEach(async () => {
     bookingId = await queuePaidBooking();
-    await server.createApiClient(phone.login).POST("/auth/sign-out");
+    await server.devClient.createMemberApiClient(phone.login).POST("/auth/sign-out");
     await phone.setOnline(true);
   });
 
@@ -90,7 +90,7 @@ describe("three changes are queued and the auth session is revoked", () => {
   });
 
   it("syncs all three once when the same user signs in after a restart", async () => {
-    await phone.startApp(await server.createLogin(business.owner));
+    await phone.startApp(await server.devClient.createSecondLogin(business.owner));
 
     await expectSyncedOnce(bookingId);
   });

@@ -16,8 +16,9 @@ export type TestBusiness = Awaited<ReturnType<typeof createTestBusiness>>;
 
 /** Creates a business with an owner, a staff member, one hall and one client. */
 export async function createTestBusiness(server: TestServer) {
-  const { businessId, owner, staff } = await server.createBusiness();
-  const apiClient = server.createApiClient(owner);
+  const { createBusiness, createMemberApiClient, createSecondLogin } = server.devClient;
+  const { businessId, owner, staff } = await createBusiness("empty");
+  const apiClient = createMemberApiClient(owner);
   const [hall] = (await readBody(apiClient.GET("/halls"))).items;
   if (!hall) throw new Error(`businessId=${businessId} has no hall`);
   const clientBody = { name: "İlknur Işık", phone: "+905420001122" };
@@ -32,7 +33,7 @@ export async function createTestBusiness(server: TestServer) {
 
     /** Signs the member in on a new phone, and waits for its first sync. */
     async startDevice(login = owner) {
-      const device = new TestDevice(server.baseUrl, await server.createLogin(login));
+      const device = new TestDevice(server.baseUrl, await createSecondLogin(login));
       devices.push(device);
       await device.startApp();
       return device;
@@ -49,7 +50,7 @@ export async function createTestBusiness(server: TestServer) {
 
     /** Returns every record that the server shows to `login`. */
     async fetchTables(login = owner) {
-      const { updates } = await pullChanges(server.createApiClient(login), null, () => undefined);
+      const { updates } = await pullChanges(createMemberApiClient(login), null, () => undefined);
       return mergeTables(EMPTY_TABLES, updates);
     },
 

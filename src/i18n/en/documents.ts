@@ -5,7 +5,6 @@ export const documents = {
   unsentChanges: "This booking has changes that haven’t been sent. Connect and try again.",
   terms: {
     title: "Contract terms",
-    edit: "Edit contract terms",
     hintTitle: "Printed on every contract",
     hint: "They follow the event and payment details, above the signatures. Telli adds no clauses of its own.",
     label: "Your terms",

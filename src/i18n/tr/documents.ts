@@ -7,7 +7,6 @@ export const documents: typeof english = {
   unsentChanges: "Bu rezervasyonda gönderilmemiş değişiklikler var. Bağlanıp tekrar deneyin.",
   terms: {
     title: "Sözleşme şartları",
-    edit: "Sözleşme şartlarını düzenle",
     hintTitle: "Her sözleşmeye basılır",
     hint: "Organizasyon ve ödeme bilgilerinden sonra, imzaların üstünde yer alır. Telli kendiliğinden madde eklemez.",
     label: "Şartlarınız",

@@ -811,6 +811,12 @@ def upgrade() -> None:
         ["business_id", "waitlist_entry_id"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_notifications_deleted_at_created_at"),
+        "notifications",
+        ["deleted_at", "created_at"],
+        unique=False,
+    )
     op.create_table(
         "pending_pushes",
         sa.Column("notification_id", sa.Uuid(), nullable=False),
