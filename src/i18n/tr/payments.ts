@@ -27,7 +27,7 @@ export const payments: typeof english = {
   due: {
     on: "Vade {{date}}",
     today: "Vadesi bugün",
-    atEvent: "Organizasyon günü",
+    atEvent: "Vade: organizasyon günü",
     late_one: "{{count}} gün gecikti",
     late_other: "{{count}} gün gecikti",
     overdueCount: "{{count}} geciken",
