@@ -48,6 +48,14 @@ it("sends a new expiry with the previous status", () => {
   ]);
 });
 
+it("ends a reinstated option on the day of an event that is before its expiry", () => {
+  const fields = { status: "option", date: "2027-06-09", optionExpiryDate: "2027-06-11" } as const;
+
+  expect(buildPayloads(fields, buildBooking({ status: "cancelled" }))).toMatchObject([
+    { optionExpiresAt: "2027-06-09T20:59:00.000Z" },
+  ]);
+});
+
 it("does not cancel an expired option whose notes are edited", () => {
   const expiredOption = { ...OPTION, optionExpiresAt: "2027-06-07T20:59:00Z" };
 

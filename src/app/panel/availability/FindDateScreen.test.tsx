@@ -101,6 +101,14 @@ it("reaches the last of twelve halls by paging", async () => {
   expect(screen.getByLabelText("Tuesday 8 June, Salon 12, evening free")).toBeOnTheScreen();
 });
 
+it("includes a hall that holds exactly the guest count", async () => {
+  await renderScreen(FindDateScreen, { records: { halls } });
+
+  await fillField("Guests", "150");
+
+  expect(screen.getByText("Teras")).toBeOnTheScreen();
+});
+
 it("names the largest capacity when no hall is large enough", async () => {
   await renderScreen(FindDateScreen, { records: { halls } });
 

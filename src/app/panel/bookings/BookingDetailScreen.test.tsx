@@ -62,6 +62,16 @@ it.each([
   expect(getOpenedRoute()).toMatchObject({ name, params: { bookingId: BOOKING_ID } });
 });
 
+it.each([
+  ["a cancelled booking", CANCELLED, []],
+  ["an expired option", EXPIRED_OPTION, []],
+  ["a booking that is paid in full", BOOKED, [buildPayment({ amount: 100_000_00 })]],
+])("offers no payment for %s", async (_description, booking, payments) => {
+  await renderDetail(booking, { bookingMoney: [buildBookingMoney()], payments });
+
+  expect(screen.queryByRole("button", { name: "Add payment" })).not.toBeOnTheScreen();
+});
+
 it("offers the contract as a PDF", async () => {
   await renderDetail(BOOKED);
 

@@ -85,6 +85,7 @@ describe("a payment", () => {
 
   it.each([
     ["80000", "That is ₺10,000 more than the balance."],
+    ["70000.01", "That is ₺0.01 more than the balance."],
     ["0", "Enter an amount above zero."],
     ["", "Enter an amount above zero."],
     ["500 €", "Enter an amount in lira, such as 12,500 or 12,500.75."],

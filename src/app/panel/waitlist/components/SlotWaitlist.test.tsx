@@ -1,13 +1,15 @@
 import { screen } from "@testing-library/react-native";
 
 import { pressButton } from "@test/interactions";
-import { buildBooking } from "@test/records";
+import { buildBooking, buildMember } from "@test/records";
 import { renderScreen } from "@test/renderScreen";
 
 import { SlotWaitlist } from "./SlotWaitlist";
 
-function renderWaitlist(booking = buildBooking()) {
-  return renderScreen(() => <SlotWaitlist slot={booking} />, { records: { bookings: [booking] } });
+function renderWaitlist(booking = buildBooking(), member = buildMember()) {
+  return renderScreen(() => <SlotWaitlist slot={booking} />, {
+    records: { bookings: [booking], members: [member] },
+  });
 }
 
 it("opens the form for a taken slot", async () => {
@@ -28,4 +30,12 @@ it.each([
   await renderWaitlist(booking);
 
   expect(screen.queryByRole("heading", { name: "Waitlist" })).toBeNull();
+});
+
+it("offers no form to staff who may neither create nor edit bookings", async () => {
+  const staff = buildMember({ role: "staff", canCreateBooking: false, canEditBooking: false });
+
+  await renderWaitlist(buildBooking(), staff);
+
+  expect(screen.queryByRole("button", { name: "Add to waitlist" })).toBeNull();
 });
