@@ -37,10 +37,11 @@ export function PaymentDetailSheet({
   // The server assigns receipt numbers from 1.
   const hasReceiptNumber = receiptNumber > 0;
   const isReceiptReady = hasReceiptNumber && !hasQueuedChange;
+  const canVoid = canManageBusiness && voidedAt === null;
   const actions = (
     <Column gap={spacing.small} isFlexible>
       {isReceiptReady && <ReceiptButton payment={payment} booking={booking} />}
-      {canManageBusiness && voidedAt === null && (
+      {canVoid && (
         <Button
           label={t("payments.void.action")}
           variant="dangerTinted"
@@ -54,7 +55,7 @@ export function PaymentDetailSheet({
     <BookingSheet
       title={t(isOpening ? "payments.detail.opening" : `payments.kind.${kind}`)}
       booking={booking}
-      footer={actions}
+      footer={(isReceiptReady || canVoid) && actions}
     >
       <Row justify="space-between" canWrap>
         <PaymentAmount payment={payment} variant="figure" />
