@@ -4,6 +4,7 @@ import { screen } from "@testing-library/react-native";
 
 import type { RecordLists } from "@/lib/sync/tables";
 import { pressButton } from "@test/interactions";
+import { receiveRecords } from "@test/receiveRecords";
 import {
   BOOKING_ID,
   buildBooking,
@@ -15,7 +16,6 @@ import {
 import { renderScreen } from "@test/renderScreen";
 
 import { MoveBookingScreen } from "./MoveBookingScreen";
-import { receiveRecords } from "@test/receiveRecords";
 
 const TARGET_SLOT = { hallId: HALL_ID, date: "2027-06-09", session: "day" } as const;
 const TARGET_LABEL = /^Wednesday 9 June, Kristal, daytime/;

@@ -10,9 +10,9 @@ import { useToast } from "@/contexts/toast";
 import { useSaveChanges } from "@/contexts/useSaveChanges";
 import type { Booking } from "@/lib/api/types";
 import { getSlotState, type Slot } from "@/lib/availability/slots";
+import { isExpiryAfterEvent } from "@/lib/bookings/optionExpiry";
 
 import { SlotSummary } from "./components/SlotSummary";
-import { isExpiryAfterEvent } from "@/lib/bookings/optionExpiry";
 
 /** Returns a function that asks for confirmation, moves `booking` to `slot` and closes the screen. */
 export function useMoveBooking(booking: Booking): (slot: Slot) => Promise<void> {

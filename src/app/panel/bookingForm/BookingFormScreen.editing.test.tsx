@@ -3,12 +3,12 @@ import { act, screen } from "@testing-library/react-native";
 import type { Schemas } from "@/lib/api/types";
 import type { Change } from "@/lib/sync/changes";
 import { fillField, pressButton, pressControl } from "@test/interactions";
+import { buildPricedRecords } from "@test/moneyRecords";
+import { receiveRecords } from "@test/receiveRecords";
 import { BOOKING_ID, buildBooking, buildPendingChange, CLIENT_ID, HALL_ID } from "@test/records";
 import { renderScreen } from "@test/renderScreen";
 
 import { BookingFormScreen } from "./BookingFormScreen";
-import { buildPricedRecords } from "@test/moneyRecords";
-import { receiveRecords } from "@test/receiveRecords";
 
 const SLOT = { hallId: HALL_ID, date: "2027-06-20", session: "evening" } as const;
 const OTHER_BOOKING = buildBooking({ id: "other" });

@@ -4,6 +4,7 @@ import { fillField, pressButton, pressControl } from "@test/interactions";
 import { buildPricedRecords } from "@test/moneyRecords";
 import { BOOKING_ID } from "@test/records";
 import { renderScreen } from "@test/renderScreen";
+
 import { CancelBookingSheet } from "./CancelBookingSheet";
 
 const CANCELLATION = { entity: "bookings" };

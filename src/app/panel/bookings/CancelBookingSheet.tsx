@@ -10,6 +10,7 @@ import { RefundFields } from "@/app/panel/payments/components/RefundFields";
 import { useRefundForm } from "@/app/panel/payments/useRefundForm";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
+import { ReasonField } from "@/components/forms/ReasonField";
 import { useSaveForm } from "@/components/forms/useSaveForm";
 import { Sheet } from "@/components/sheets/Sheet";
 import { MissingRecordState } from "@/components/states";
@@ -19,8 +20,6 @@ import type { Booking } from "@/lib/api/types";
 import { buildStatusChange } from "@/lib/bookings/changes";
 import { joinDetails } from "@/lib/text";
 import { notesSchema } from "@/lib/validation";
-
-import { ReasonField } from "@/components/forms/ReasonField";
 
 export function CancelBookingSheet({
   route,

@@ -7,6 +7,8 @@ import { Keyboard } from "react-native";
 import type { PanelScreenProps } from "@/app/navigation/routes";
 import { BlockingBookings } from "@/app/panel/halls/components/BlockingBookings";
 import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { ReasonField } from "@/components/forms/ReasonField";
 import { RejectionBanner } from "@/components/forms/RejectionBanner";
 import { useRejectedFieldErrors } from "@/components/forms/useRejectedFieldErrors";
 import { useSaveForm } from "@/components/forms/useSaveForm";
@@ -20,8 +22,6 @@ import { listBookingsInClosure } from "@/lib/closures/blockingBookings";
 
 import { buildClosureFormValues, closureFormSchema, type ClosureFormValues } from "./closureForm";
 import { ClosurePeriodFields } from "./components/ClosurePeriodFields";
-import { ReasonField } from "@/components/forms/ReasonField";
-import { Card } from "@/components/Card";
 
 export function ClosureFormScreen({
   route,

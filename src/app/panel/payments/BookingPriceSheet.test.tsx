@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { fillField, pickDate, pressButton, pressControl } from "@test/interactions";
 import { buildPricedRecords, type PricedRecordOverrides } from "@test/moneyRecords";
+import { receiveRecords } from "@test/receiveRecords";
 import {
   BOOKING_ID,
   buildBookingMoney,
@@ -13,7 +14,6 @@ import {
 import { renderScreen } from "@test/renderScreen";
 
 import { BookingPriceSheet } from "./BookingPriceSheet";
-import { receiveRecords } from "@test/receiveRecords";
 
 const UNPRICED = { money: { totalAmount: null }, payments: [] };
 

@@ -7,8 +7,8 @@ import {
 } from "@/app/panel/clients/clientChoice";
 import type { EventType, WaitlistEntry } from "@/lib/api/types";
 import { EVENT_TYPES } from "@/lib/bookings/eventTypes";
-import { buildCountSchema, buildOptionalSchema, notesSchema } from "@/lib/validation";
 import type { Tables } from "@/lib/sync/tables";
+import { buildCountSchema, buildOptionalSchema, notesSchema } from "@/lib/validation";
 
 export interface WaitlistFormInput {
   client: ClientChoice;

@@ -9,6 +9,7 @@ import { useTable } from "@/contexts/store";
 import { useFormatters } from "@/contexts/useFormatters";
 
 import type { BookingForm } from "../bookingForm";
+
 import { EventTypeField } from "./EventTypeField";
 
 export function EventFields({ form: { control } }: { form: BookingForm }): ReactNode {

@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { usePanelNavigation } from "@/app/navigation/routes";
 import { ClientContactRow } from "@/app/panel/clients/components/ClientContactRow";
+import { SyncBadge } from "@/app/panel/sync/components/SyncBadge";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { Divider } from "@/components/Divider";
@@ -11,6 +13,7 @@ import { Column, Row } from "@/components/layout";
 import { spacing } from "@/constants/theme";
 import { useNow, useToday } from "@/contexts/clock";
 import { useFormatters } from "@/contexts/useFormatters";
+import { describeDayOffset } from "@/i18n/describeDayOffset";
 import type { Booking } from "@/lib/api/types";
 import { getEffectiveStatus } from "@/lib/bookings/status";
 import { countDaysBetween } from "@/lib/dates";
@@ -21,9 +24,6 @@ import { STATUS_STYLES } from "../statusStyles";
 import { BookingFacts } from "./BookingFacts";
 import { BookingStatusBadge } from "./BookingStatusBadge";
 import { StatusBanner } from "./StatusBanner";
-import { StyleSheet } from "react-native";
-import { SyncBadge } from "@/app/panel/sync/components/SyncBadge";
-import { describeDayOffset } from "@/i18n/describeDayOffset";
 
 export function BookingSummaryCard({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();

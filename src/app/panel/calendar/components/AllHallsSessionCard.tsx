@@ -7,6 +7,7 @@ import { useClientName } from "@/app/panel/clients/useClientName";
 import { AppText } from "@/components/AppText";
 import { ListCard } from "@/components/ListCard";
 import { ListRow } from "@/components/ListRow";
+import { SlotStatusBadge } from "@/components/SlotStatusBadge";
 import { spacing } from "@/constants/theme";
 import { useNow } from "@/contexts/clock";
 import { useTables } from "@/contexts/store";
@@ -16,7 +17,6 @@ import { getSlotState, type SlotStatus } from "@/lib/availability/slots";
 import { listActiveHalls } from "@/lib/halls";
 
 import { SessionHeader } from "./SessionHeader";
-import { SlotStatusBadge } from "@/components/SlotStatusBadge";
 
 interface AllHallsSessionCardProps {
   date: string;

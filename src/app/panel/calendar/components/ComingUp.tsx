@@ -4,6 +4,7 @@ import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { usePanelNavigation } from "@/app/navigation/routes";
+import { DatedBookingCard } from "@/app/panel/bookings/components/DatedBookingCard";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
@@ -13,7 +14,6 @@ import { useNow } from "@/contexts/clock";
 import { usePermissions } from "@/contexts/membership";
 import { useTable } from "@/contexts/store";
 import { listComingUp } from "@/lib/availability/comingUp";
-import { DatedBookingCard } from "@/app/panel/bookings/components/DatedBookingCard";
 
 export function ComingUp({ hallId }: { hallId: string | null }): ReactNode {
   const { t } = useTranslation();

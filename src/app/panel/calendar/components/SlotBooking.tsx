@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { usePanelNavigation } from "@/app/navigation/routes";
+import { EventCaption } from "@/app/panel/bookings/components/EventCaption";
 import { useClientName } from "@/app/panel/clients/useClientName";
 import { BookingAmounts } from "@/app/panel/payments/components/BookingAmounts";
 import { AppText } from "@/components/AppText";
@@ -16,7 +17,6 @@ import { useNow } from "@/contexts/clock";
 import { useFormatters } from "@/contexts/useFormatters";
 import type { Booking } from "@/lib/api/types";
 import { isOptionExpiring } from "@/lib/bookings/status";
-import { EventCaption } from "@/app/panel/bookings/components/EventCaption";
 
 export function SlotBooking({ booking }: { booking: Booking }): ReactNode {
   const { t } = useTranslation();

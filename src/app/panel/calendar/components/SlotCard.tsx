@@ -5,18 +5,18 @@ import { SyncBadge } from "@/app/panel/sync/components/SyncBadge";
 import { SlotWaitlist } from "@/app/panel/waitlist/components/SlotWaitlist";
 import { Card } from "@/components/Card";
 import { ListRow } from "@/components/ListRow";
+import { SlotStatusBadge } from "@/components/SlotStatusBadge";
 import { useNow } from "@/contexts/clock";
 import { usePermissions } from "@/contexts/membership";
 import { useTables } from "@/contexts/store";
 import { useFormatters } from "@/contexts/useFormatters";
 import type { HallClosure } from "@/lib/api/types";
 import { getSlotState, type Slot } from "@/lib/availability/slots";
+import { formatClosurePeriod } from "@/lib/closures/closures";
 
 import { FreeSlotActions } from "./FreeSlotActions";
 import { SessionHeader } from "./SessionHeader";
 import { SlotBooking } from "./SlotBooking";
-import { SlotStatusBadge } from "@/components/SlotStatusBadge";
-import { formatClosurePeriod } from "@/lib/closures/closures";
 
 export function SlotCard({ slot }: { slot: Slot }): ReactNode {
   const state = getSlotState(useTables(), slot, useNow());

@@ -6,13 +6,13 @@ import { AppText } from "@/components/AppText";
 import { Avatar } from "@/components/Avatar";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
+import { NotesCard } from "@/components/NotesCard";
 import { Column, Row } from "@/components/layout";
 import { spacing } from "@/constants/theme";
 import type { Client } from "@/lib/api/types";
 import { formatPhone } from "@/lib/phones";
 
 import { useContactActions } from "../useContactActions";
-import { NotesCard } from "@/components/NotesCard";
 
 export function ClientProfile({ client }: { client: Client }): ReactNode {
   const { t } = useTranslation();

@@ -2,12 +2,11 @@ import CalendarX from "lucide-react-native/icons/calendar-x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { DatedBookingCard } from "@/app/panel/bookings/components/DatedBookingCard";
 import { AppText } from "@/components/AppText";
 import { Banner } from "@/components/Banner";
 import { ScrollIntoView } from "@/components/ScrollIntoView";
 import type { Booking } from "@/lib/api/types";
-
-import { DatedBookingCard } from "@/app/panel/bookings/components/DatedBookingCard";
 
 const MAX_VISIBLE_COUNT = 20;
 

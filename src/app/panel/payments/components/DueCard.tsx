@@ -13,13 +13,13 @@ import { useBusiness } from "@/contexts/membership";
 import { useTable } from "@/contexts/store";
 import { useFormatters } from "@/contexts/useFormatters";
 import { useOpenUrl } from "@/contexts/useOpenUrl";
+import { describeDayOffset } from "@/i18n/describeDayOffset";
 import { countDaysBetween } from "@/lib/dates";
 import type { Due } from "@/lib/money/dues";
 import { buildMessageUrl } from "@/lib/phones";
 import { joinDetails } from "@/lib/text";
 
 import { buildReminderMessage } from "../reminderMessage";
-import { describeDayOffset } from "@/i18n/describeDayOffset";
 
 export function DueCard({ due }: { due: Due }): ReactNode {
   const { t } = useTranslation();

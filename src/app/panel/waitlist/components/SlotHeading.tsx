@@ -3,12 +3,12 @@ import type { ReactNode } from "react";
 import { useSlotDetails } from "@/app/panel/halls/useSlotDetails";
 import { AppText } from "@/components/AppText";
 import { IconAvatar } from "@/components/Avatar";
+import { SlotStatusBadge } from "@/components/SlotStatusBadge";
 import { Column, Row } from "@/components/layout";
 import { SESSION_ICONS } from "@/constants/icons";
+import { sizes } from "@/constants/theme";
 import { useFormatters } from "@/contexts/useFormatters";
 import type { Waitlist } from "@/lib/waitlist/entries";
-import { SlotStatusBadge } from "@/components/SlotStatusBadge";
-import { sizes } from "@/constants/theme";
 
 export function SlotHeading({ waitlist: { slot, slotState } }: { waitlist: Waitlist }): ReactNode {
   const { formatDate } = useFormatters();

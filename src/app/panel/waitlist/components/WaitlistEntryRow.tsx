@@ -2,6 +2,7 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { EventCaption } from "@/app/panel/bookings/components/EventCaption";
 import { useClientName } from "@/app/panel/clients/useClientName";
 import { SyncBadge } from "@/app/panel/sync/components/SyncBadge";
 import { AppText } from "@/components/AppText";
@@ -12,7 +13,6 @@ import { Column, Row } from "@/components/layout";
 import { spacing } from "@/constants/theme";
 
 import { type EntryOptions, useEntryActions } from "../useEntryActions";
-import { EventCaption } from "@/app/panel/bookings/components/EventCaption";
 
 export function WaitlistEntryRow(options: EntryOptions): ReactNode {
   const { t } = useTranslation();

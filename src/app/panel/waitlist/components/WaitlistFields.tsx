@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { type Control, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { EventTypeField } from "@/app/panel/bookingForm/components/EventTypeField";
 import { ClientPicker } from "@/app/panel/clients/components/ClientPicker";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
@@ -9,7 +10,6 @@ import { FieldRow } from "@/components/forms/FieldRow";
 import { FormTextField } from "@/components/forms/TextField";
 
 import type { WaitlistFormInput, WaitlistFormOutput } from "../waitlistForm";
-import { EventTypeField } from "@/app/panel/bookingForm/components/EventTypeField";
 
 interface WaitlistFieldsProps {
   control: Control<WaitlistFormInput, unknown, WaitlistFormOutput>;
