@@ -110,3 +110,15 @@ it("counts overdue bookings in the menu's badge", async () => {
 
   expect(screen.getByText("1 overdue")).toBeOnTheScreen();
 });
+
+it("names the year of an unpriced booking in another year", async () => {
+  await renderPayments({
+    booking: { date: "2028-07-15" },
+    money: { totalAmount: null },
+    payments: [],
+  });
+
+  await pressControl("radio", "No price yet 1");
+
+  expect(screen.getByRole("button", { name: /İlknur Işık/ })).toHaveTextContent(/2028/);
+});

@@ -2,7 +2,7 @@ import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DrawerScreen } from "@/app/panel/DrawerScreen";
-import { BookingCard } from "@/app/panel/bookings/components/BookingCard";
+import { DatedBookingCard } from "@/app/panel/bookings/components/DatedBookingCard";
 import { Chip, ChipScroller } from "@/components/Chip";
 import { Column } from "@/components/layout";
 import { ScreenList } from "@/components/screen/ScreenList";
@@ -41,11 +41,7 @@ export function PaymentsScreen(): ReactNode {
         data={lists[listName]}
         keyExtractor={(item) => ("booking" in item ? item.booking.id : item.id)}
         renderItem={({ item }) =>
-          "booking" in item ? (
-            <DueCard due={item} />
-          ) : (
-            <BookingCard booking={item} date={item.date} />
-          )
+          "booking" in item ? <DueCard due={item} /> : <DatedBookingCard booking={item} />
         }
         refreshControl={<SyncRefreshControl />}
         ListHeaderComponent={

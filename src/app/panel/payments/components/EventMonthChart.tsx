@@ -17,7 +17,7 @@ import { useStatusTime } from "@/contexts/useStatusTime";
 import { sumByEventMonth } from "@/lib/money/overview";
 import { addMonths, getMonth } from "@/lib/months";
 
-import { MonthBar } from "./MonthBar";
+import { ChartBar } from "./ChartBar";
 
 const WIDE_WINDOW_WIDTH = 360;
 /** Halls sell months ahead, so the first page looks forward more than back. */
@@ -73,7 +73,7 @@ export function EventMonthChart(): ReactNode {
       </Row>
       <Row role="radiogroup" aria-label={t("payments.overview.chartTitle")} gap={0} align="stretch">
         {bars.map((bar) => (
-          <MonthBar
+          <ChartBar
             key={bar.month}
             {...bar}
             scaleAmount={scaleAmount}

@@ -15,7 +15,7 @@ const MIN_BAR_HEIGHT = 3;
 const MAX_BAR_HEIGHT = 96;
 const LABELS_HEIGHT = 44;
 
-interface MonthBarProps extends MonthTotals {
+interface ChartBarProps extends MonthTotals {
   month: string;
   /** The amount that a bar of full height stands for. */
   scaleAmount: number;
@@ -23,14 +23,14 @@ interface MonthBarProps extends MonthTotals {
   onPress: () => void;
 }
 
-export function MonthBar({
+export function ChartBar({
   month,
   paidAmount,
   balance,
   scaleAmount,
   isSelected,
   onPress,
-}: MonthBarProps): ReactNode {
+}: ChartBarProps): ReactNode {
   const { t } = useTranslation();
   const { formatAmount, formatDate, language } = useFormatters();
   const styles = useStyles();
