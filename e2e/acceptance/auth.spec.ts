@@ -16,8 +16,8 @@ import {
 import { expectSessionStatus } from "../support/calendar";
 import { createBusiness } from "../support/devServer";
 import { expect, test } from "../support/fixtures";
-import { createInvite } from "../support/team";
 import { dropNextResponse } from "../support/sync";
+import { createInvite } from "../support/team";
 
 async function retryAfterFailure(page: Page, buttonName: string) {
   await expect(page.getByText(t("errors.request.unreachable"))).toBeVisible();

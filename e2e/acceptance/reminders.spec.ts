@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import { DAY_MS, SECOND_MS } from "@/constants/time";
 
 import { getButton, openApp, t } from "../support/app";
+import { signOut } from "../support/auth";
 import { createBooking } from "../support/bookings";
 import { expectSessionStatus, getDayCell, showMonth } from "../support/calendar";
 import {
@@ -22,7 +23,6 @@ import {
   saveFirstBooking,
   setPreviewOptions,
 } from "../support/notifications";
-import { signOut } from "../support/auth";
 
 const PUSH_TOKEN = { token: "device-token", platform: "android" } as const;
 

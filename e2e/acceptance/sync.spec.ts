@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { DAY_MS } from "@/constants/time";
+import { readBody } from "@/lib/api/apiClient";
 import { addDays, getBusinessDate } from "@/lib/dates";
 
 import { getButton, getField, getRadio, openApp, pickDate, t } from "../support/app";
@@ -9,7 +10,6 @@ import { expectSessionStatus, getDayCell, showMonth, startBooking } from "../sup
 import { createBusiness, createMemberApiClient, createSecondLogin } from "../support/devServer";
 import { expect, test } from "../support/fixtures";
 import { enableAirplaneMode, getSyncBanner } from "../support/sync";
-import { readBody } from "@/lib/api/apiClient";
 
 const EVENT_DATE = addDays(getBusinessDate(Date.now()), 5);
 

@@ -5,8 +5,8 @@ import { addDays, getBusinessDate } from "@/lib/dates";
 import type { PreviewOptions } from "../../dev/preview/types";
 
 import { getButton, t } from "./app";
-import { startBooking } from "./calendar";
 import { fillBookingForm } from "./bookings";
+import { startBooking } from "./calendar";
 
 /** Sets the simulated phone's state for the next page load. */
 export async function setPreviewOptions(page: Page, options: PreviewOptions) {
