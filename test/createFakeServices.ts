@@ -39,6 +39,7 @@ export function createFakeServices({
     storage: new FakeStorage(),
     secureStorage: new FakeStorage(),
     device: { name: "Test phone", languageCode, generateId: randomUUID },
+    appearance: { setTheme: jest.fn(), setWindowColor: jest.fn() },
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn(), playError: jest.fn() },
     links: { openUrl: createAsyncMock(), openAppSettings: createAsyncMock() },
     sharing: {
@@ -49,6 +50,7 @@ export function createFakeServices({
       shareViewImage: createAsyncMock(),
     },
     filePicker: { pickSpreadsheet: createAsyncMock(null), pickImage: createAsyncMock(null) },
+    fileCache: { deleteFiles: jest.fn() },
     datePicker: { presentation: "dialog", Component: FakeDatePicker },
   } satisfies Services;
 }

@@ -18,14 +18,17 @@ export function createPreviewServices(apiUrl: string): Services {
     notifications: new FakeNotifications(window.telliPreviewOptions ?? {}),
   };
   window.telliPreview = recordingServices;
+  const deviceServices = createDeviceServices(apiUrl);
 
   return {
-    ...createDeviceServices(apiUrl),
+    ...deviceServices,
     ...recordingServices,
     secureStorage: fakeSecureStorage,
     network: fakeNetwork,
+    appearance: { ...deviceServices.appearance, setTheme: () => undefined },
     haptics: fakeHaptics,
     filePicker: fakeFilePicker,
+    fileCache: { deleteFiles: () => undefined },
     datePicker: { presentation: "inline", Component: FakeDatePicker },
   };
 }

@@ -8,7 +8,7 @@ import type {
 
 /** The simulated phone's state when the page loads. */
 export interface PreviewOptions {
-  /** Defaults to the answer to an earlier prompt, or else to "undetermined". */
+  /** Defaults to an earlier prompt's answer, or else "granted" under automation, or "undetermined". */
   permission?: NotificationPermission;
   /** The user's answer to the permission prompt. Defaults to "granted". */
   promptResult?: "granted" | "denied";

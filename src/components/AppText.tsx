@@ -21,6 +21,8 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
+      // `Text` ignores `aria-live` on a phone.
+      accessibilityLiveRegion={textProps["aria-live"] === "polite" ? "polite" : undefined}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[textStyles[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}

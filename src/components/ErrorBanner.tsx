@@ -5,13 +5,16 @@ import { describeRequestError } from "@/i18n/errorMessages";
 
 import { Banner } from "./Banner";
 import { ScrollIntoView } from "./ScrollIntoView";
+import { useAnnouncement } from "./useAnnouncement";
 
 /** Shows why a request failed. Renders nothing while `error` is null. */
 export function ErrorBanner({ error }: { error: Error | null }): ReactNode {
-  if (error === null) return null;
+  const message = error === null ? undefined : describeRequestError(error);
+  useAnnouncement(message);
+  if (message === undefined) return null;
   return (
     <ScrollIntoView>
-      <Banner tone="danger" icon={CircleAlert} title={describeRequestError(error)} />
+      <Banner tone="danger" icon={CircleAlert} title={message} />
     </ScrollIntoView>
   );
 }

@@ -7,6 +7,7 @@ import {
   useRef,
 } from "react";
 import { type ScrollView, useWindowDimensions, View, type ViewProps } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
 
 /** Room for the header or footer, and for the field above a message. */
 const VISIBILITY_MARGIN = 150;
@@ -32,9 +33,11 @@ export function ScrollContent({ scrollViewRef, ...viewProps }: ScrollContentProp
   }
 
   function revealView(view: View): void {
+    const keyboardHeight = KeyboardController.isVisible() ? KeyboardController.state().height : 0;
+    const maxVisibleY = windowHeight - keyboardHeight - VISIBILITY_MARGIN;
     contentRef.current?.measureInWindow((_contentX, contentY) => {
       view.measureInWindow((_viewX, viewY) => {
-        const isVisible = viewY > VISIBILITY_MARGIN && viewY < windowHeight - VISIBILITY_MARGIN;
+        const isVisible = viewY > VISIBILITY_MARGIN && viewY < maxVisibleY;
         requests.current.push({ offset: viewY - contentY, isVisible });
         requestAnimationFrame(scrollToTopmostRequest);
       });

@@ -41,6 +41,8 @@ export function SegmentedControl<Value extends string>({
             key={option.value}
             role="radio"
             aria-label={option.label}
+            // VoiceOver does not read the group's label.
+            accessibilityHint={label}
             aria-checked={isSelected}
             disabled={option.isDisabled}
             onPress={() => selectValue(option.value)}

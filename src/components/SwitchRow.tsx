@@ -1,10 +1,12 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
-import { Switch } from "react-native";
+import { Pressable, StyleSheet, Switch } from "react-native";
 
+import { spacing } from "@/constants/theme";
 import { useColors } from "@/contexts/theme";
 
 import { ListRow } from "./ListRow";
+import { Row } from "./layout";
 
 interface SwitchRowProps {
   title: string;
@@ -15,21 +17,39 @@ interface SwitchRowProps {
   isDisabled?: boolean;
 }
 
+/** A tap anywhere on the row toggles it. */
 export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRowProps): ReactNode {
   const colors = useColors();
+  // react-native-web reads `activeThumbColor`, which defaults to teal.
+  const thumbColors = {
+    thumbColor: colors.onBookedMarker,
+    activeThumbColor: colors.onBookedMarker,
+  };
+
   return (
-    <ListRow
-      {...rowProps}
-      trailing={
-        <Switch
-          aria-label={rowProps.title}
-          value={value}
-          onValueChange={onChange}
-          disabled={isDisabled}
-          trackColor={{ false: colors.onFreeMarker, true: colors.bookedMarker }}
-          thumbColor={colors.onBookedMarker}
-        />
-      }
-    />
+    <Row gap={0}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={isDisabled}
+        onPress={() => onChange(!value)}
+        style={styles.label}
+      >
+        <ListRow {...rowProps} />
+      </Pressable>
+      <Switch
+        // The native switch ignores `aria-label`.
+        accessibilityLabel={rowProps.title}
+        value={value}
+        onValueChange={onChange}
+        disabled={isDisabled}
+        trackColor={{ false: colors.onFreeMarker, true: colors.bookedMarker }}
+        {...thumbColors}
+      />
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  label: { flex: 1, paddingRight: spacing.gutter },
+});

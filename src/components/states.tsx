@@ -5,16 +5,16 @@ import RotateCw from "lucide-react-native/icons/rotate-cw";
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { spacing, type Tone } from "@/constants/theme";
-import { useColors } from "@/contexts/theme";
 import { describeFailure } from "@/i18n/errorMessages";
 import type { RequestFailure } from "@/lib/api/errors";
 
 import { AppText } from "./AppText";
 import { IconAvatar } from "./Avatar";
 import { Button, type ButtonProps } from "./Button";
+import { Spinner } from "./Spinner";
 
 interface EmptyStateProps {
   icon: LucideIcon;
@@ -40,11 +40,9 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
 }
 
 export function LoadingState(): ReactNode {
-  const { t } = useTranslation();
-  const colors = useColors();
   return (
     <View style={styles.container}>
-      <ActivityIndicator aria-label={t("common.loading")} size="large" color={colors.action} />
+      <Spinner size="large" />
     </View>
   );
 }

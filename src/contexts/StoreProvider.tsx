@@ -24,8 +24,10 @@ export function StoreProvider({ memberId, token, children }: StoreProviderProps)
         services,
         memberId,
         token,
-        onSignOut: (cause) =>
-          void Promise.allSettled([clearCredentials(cause), services.notifications.clearAll()]),
+        onSignOut(cause) {
+          void Promise.allSettled([clearCredentials(cause), services.notifications.clearAll()]);
+          services.fileCache.deleteFiles();
+        },
       }),
   );
   const isLoaded = useStore(syncEngine.localStore.state, (state) => state.isLoaded);

@@ -1,7 +1,9 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
+import { appearance } from "./appearance";
 import { datePicker } from "./datePicker";
 import { createDevice } from "./device";
+import { fileCache } from "./fileCache";
 import { filePicker } from "./filePicker";
 import { haptics } from "./haptics";
 import { links } from "./links";
@@ -19,10 +21,12 @@ export function createDeviceServices(apiUrl: string): Services {
     secureStorage,
     network,
     device: createDevice(),
+    appearance,
     haptics,
     links,
     sharing,
     filePicker,
+    fileCache,
     notifications,
     datePicker,
   };

@@ -1,10 +1,11 @@
 import { setStringAsync } from "expo-clipboard";
-import { Directory, File, Paths } from "expo-file-system";
+import { File } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 import { captureRef } from "react-native-view-shot";
 
+import { resetOutgoingDirectory } from "./fileCache";
 import { sanitizeFileName } from "./fileNames";
 import { PDF, PNG, XLSX } from "./fileTypes";
 import type { FileType } from "./fileTypes";
@@ -20,10 +21,7 @@ const PRINT_BACKGROUNDS_STYLE =
  * sharing it is too early: on Android, the receiving app may not have read it yet.
  */
 function prepareOutputFile(fileName: string, fileType: FileType): File {
-  const directory = new Directory(Paths.cache, "outgoing");
-  if (directory.exists) directory.delete();
-  directory.create();
-  return new File(directory, sanitizeFileName(fileName, fileType.extension));
+  return new File(resetOutgoingDirectory(), sanitizeFileName(fileName, fileType.extension));
 }
 
 function shareFile(file: File, { mimeType, uti }: FileType): Promise<void> {

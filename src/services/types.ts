@@ -47,6 +47,13 @@ export interface Device {
   generateId: () => string;
 }
 
+export interface SystemAppearance {
+  /** Themes what the system draws: its dialogs, pickers and share menu. */
+  setTheme: (theme: "system" | "light" | "dark") => void;
+  /** Colours the window, which shows behind the keyboard and during transitions. */
+  setWindowColor: (color: string) => void;
+}
+
 export interface Haptics {
   playSelection: () => void;
   playSuccess: () => void;
@@ -77,6 +84,11 @@ export interface PickedFile {
 export interface FilePicker {
   pickSpreadsheet: () => Promise<PickedFile | null>;
   pickImage: () => Promise<PickedFile | null>;
+}
+
+export interface FileCache {
+  /** Deletes the app's copies of picked and shared files. */
+  deleteFiles: () => void;
 }
 
 export type NotificationPermission = "granted" | "denied" | "undetermined";
@@ -142,10 +154,12 @@ export interface Services {
   secureStorage: SecureStorage;
   network: NetworkMonitor;
   device: Device;
+  appearance: SystemAppearance;
   haptics: Haptics;
   links: Links;
   sharing: Sharing;
   filePicker: FilePicker;
+  fileCache: FileCache;
   notifications: Notifications;
   datePicker: DatePicker;
 }

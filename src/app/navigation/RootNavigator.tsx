@@ -1,4 +1,4 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { DarkTheme, DefaultTheme, NavigationContainer, type Theme } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { type PropsWithChildren, type ReactNode, useContext } from "react";
 
@@ -6,10 +6,20 @@ import { AuthNavigator } from "@/app/auth/AuthNavigator";
 import { QueryProvider } from "@/contexts/QueryProvider";
 import { StoreProvider } from "@/contexts/StoreProvider";
 import { ErrorBoundary } from "@/components/ErrorBoundary";
+import { type ColorScheme, colorsByScheme } from "@/constants/theme";
 import { useAuth } from "@/contexts/auth";
 import { ColorSchemeContext } from "@/contexts/theme";
 
 import { PanelNavigator } from "./PanelNavigator";
+
+/** A navigator's background shows during transitions, and is otherwise grey or black. */
+function buildTheme(colorScheme: ColorScheme): Theme {
+  const theme = colorScheme === "dark" ? DarkTheme : DefaultTheme;
+  const background = colorsByScheme[colorScheme].backgroundBottom;
+  return { ...theme, colors: { ...theme.colors, background } };
+}
+
+const THEMES = { light: buildTheme("light"), dark: buildTheme("dark") };
 
 interface RootNavigatorProps {
   onReady: () => void;
@@ -40,12 +50,12 @@ export function RootNavigator({ onReady }: RootNavigatorProps): ReactNode {
 
 /** Remounts with each sign-in, so no navigation state or fetched data passes to the next user. */
 function NavigationRoot({ onReady, children }: PropsWithChildren<RootNavigatorProps>): ReactNode {
-  const isDark = useContext(ColorSchemeContext) === "dark";
+  const colorScheme = useContext(ColorSchemeContext);
   return (
     <QueryProvider>
-      <StatusBar style={isDark ? "light" : "dark"} />
+      <StatusBar style={colorScheme === "dark" ? "light" : "dark"} />
       <ErrorBoundary onError={onReady}>
-        <NavigationContainer theme={isDark ? DarkTheme : DefaultTheme} onReady={onReady}>
+        <NavigationContainer theme={THEMES[colorScheme]} onReady={onReady}>
           {children}
         </NavigationContainer>
       </ErrorBoundary>

@@ -5,6 +5,7 @@ import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { ScrollIntoView } from "@/components/ScrollIntoView";
 import { Column, Row } from "@/components/layout";
+import { useAnnouncement } from "@/components/useAnnouncement";
 import { radii, sizes, spacing } from "@/constants/theme";
 import { createStylesHook } from "@/contexts/theme";
 
@@ -42,6 +43,7 @@ export function Field({
 
 export function FieldErrorText({ message }: { message?: string }): ReactNode {
   const styles = useStyles();
+  useAnnouncement(message);
   if (message === undefined) return null;
   return (
     <ScrollIntoView>

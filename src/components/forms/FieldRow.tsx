@@ -14,9 +14,7 @@ export function FieldRow({ children }: PropsWithChildren): ReactNode {
   const cellStyle = { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
   return (
     <Row align="flex-start" gap={spacing.small} canWrap>
-      {Children.map(children, (field) => (
-        <View style={cellStyle}>{field}</View>
-      ))}
+      {Children.map(children, (field) => field && <View style={cellStyle}>{field}</View>)}
     </Row>
   );
 }

@@ -1,12 +1,12 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
+import { Spinner } from "@/components/Spinner";
 import { TextButton } from "@/components/TextButton";
 import { sizes } from "@/constants/theme";
 import { SECOND_MS } from "@/constants/time";
-import { useColors } from "@/contexts/theme";
 import type { RequestState } from "@/contexts/useRequest";
 
 const RESEND_DELAY_SECONDS = 30;
@@ -14,7 +14,6 @@ const RESEND_DELAY_SECONDS = 30;
 /** Counts down from its mount, then offers a new code. Give it the challenge's id as its key. */
 export function ResendCodeButton({ request }: { request: RequestState }): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   const seconds = useCountdown(RESEND_DELAY_SECONDS);
 
   if (seconds === 0 && !request.isPending) {
@@ -23,7 +22,7 @@ export function ResendCodeButton({ request }: { request: RequestState }): ReactN
   return (
     <View style={styles.status}>
       {request.isPending ? (
-        <ActivityIndicator aria-label={t("common.loading")} color={colors.action} />
+        <Spinner />
       ) : (
         <AppText variant="caption" color="secondaryText" style={styles.countdown}>
           {t("auth.code.resendIn", { seconds })}

@@ -2,7 +2,7 @@ import { Picker } from "@react-native-picker/picker";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, StyleSheet, View } from "react-native";
+import { Keyboard, Platform, StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { Touchable } from "@/components/Touchable";
@@ -42,7 +42,17 @@ export function SelectField<Value extends string>({
   );
 
   function openWheel(): void {
-    showDialog(<WheelSheet label={label} options={options} value={value} onChange={onChange} />);
+    // The wheel shows its first option for an unknown value, and reports no change for it.
+    const initialOption = selectedOption ?? options[0];
+    if (!initialOption) return;
+    showDialog(
+      <WheelSheet
+        label={label}
+        options={options}
+        value={initialOption.value}
+        onChange={onChange}
+      />,
+    );
   }
 
   return (
@@ -59,6 +69,7 @@ export function SelectField<Value extends string>({
             prompt={label}
             selectedValue={value}
             onValueChange={(newValue) => onChange(newValue)}
+            onFocus={() => Keyboard.dismiss()}
             style={styles.dropdown}
           >
             {renderItems(options)}

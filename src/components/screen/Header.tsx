@@ -29,7 +29,6 @@ export function Header({ title, leadingButton = "back", headerAction }: HeaderPr
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  // The leading side takes the same width, which keeps the title centred.
   const [actionWidth, setActionWidth] = useState(sizes.touchTarget);
   const { icon, labelKey } = LEADING_BUTTONS[leadingButton];
 
@@ -40,18 +39,19 @@ export function Header({ title, leadingButton = "back", headerAction }: HeaderPr
 
   return (
     <Row gap={spacing.tiny} style={styles.header}>
-      <View style={{ width: actionWidth }}>
-        <IconButton icon={icon} size={24} label={t(labelKey)} onPress={runLeadingAction} />
-      </View>
-      <AppText
-        role="heading"
-        variant="heading"
-        align="center"
-        numberOfLines={1}
-        style={styles.title}
-      >
-        {title}
-      </AppText>
+      <IconButton icon={icon} size={24} label={t(labelKey)} onPress={runLeadingAction} />
+      <Row gap={0} isFlexible>
+        <View style={[styles.spacer, { width: Math.max(0, actionWidth - sizes.touchTarget) }]} />
+        <AppText
+          role="heading"
+          variant="heading"
+          align="center"
+          numberOfLines={1}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+      </Row>
       <View
         style={styles.action}
         onLayout={(event) => setActionWidth(event.nativeEvent.layout.width)}
@@ -71,6 +71,8 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  title: { flex: 1 },
+  // The spacer balances a second action to centre the title, until the title needs its room.
+  spacer: { flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 0, maxWidth: "100%" },
   action: { minWidth: sizes.touchTarget },
 }));

@@ -1,17 +1,9 @@
 import type { ReactNode } from "react";
 import { FlatList, type FlatListProps } from "react-native";
 
-import { useContentStyle } from "./useContentStyle";
+import { useListProps } from "./useListProps";
 
 /** A screen's virtualised list of cards. */
 export function ScreenList<Item>(listProps: FlatListProps<Item>): ReactNode {
-  return (
-    <FlatList
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      windowSize={7}
-      contentContainerStyle={useContentStyle()}
-      {...listProps}
-    />
-  );
+  return <FlatList {...useListProps()} windowSize={7} {...listProps} />;
 }

@@ -7,7 +7,7 @@ import { spacing } from "@/constants/theme";
 import { FooterHeightContext } from "./Screen";
 
 /** Returns the gutters of a screen's scrolling content, which clears the safe area if no footer does. */
-export function useContentStyle(): ViewStyle {
+export function useContentStyle(keyboardHeight = 0): ViewStyle {
   const hasFooter = useContext(FooterHeightContext) > 0;
   const insets = useSafeAreaInsets();
   return {
@@ -15,6 +15,6 @@ export function useContentStyle(): ViewStyle {
     gap: spacing.gap,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.gap - spacing.tiny,
-    paddingBottom: spacing.large + (hasFooter ? 0 : insets.bottom),
+    paddingBottom: spacing.large + (hasFooter ? 0 : insets.bottom) + keyboardHeight,
   };
 }

@@ -6,10 +6,14 @@ import {
   useState,
 } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import Animated, { FadeOut } from "react-native-reanimated";
 
 import { type DialogActions, DialogContext } from "@/contexts/dialog";
 
 import { ToastViewport } from "./ToastViewport";
+
+/** Equals the fade of a sheet route. */
+const EXIT_ANIMATION = FadeOut.duration(160);
 
 /**
  * Draws a screen's dialogs and toasts inside that screen. A native modal would fail on iOS when
@@ -33,7 +37,11 @@ function OverlayHost({ children }: PropsWithChildren): ReactNode {
       <View aria-hidden={dialog !== null} collapsable={false} style={styles.screen}>
         {children}
       </View>
-      {dialog}
+      {dialog !== null && (
+        <Animated.View exiting={EXIT_ANIMATION} style={styles.dialog}>
+          {dialog}
+        </Animated.View>
+      )}
       <ToastViewport />
     </DialogContext>
   );
@@ -46,4 +54,5 @@ export function renderScreenLayout({ children }: { children: ReactElement }): Re
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  dialog: { ...StyleSheet.absoluteFill, pointerEvents: "box-none" },
 });

@@ -1,7 +1,7 @@
 import X from "lucide-react-native/icons/x";
-import { type PropsWithChildren, type ReactNode, useRef } from "react";
+import { type PropsWithChildren, type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated from "react-native-reanimated";
@@ -9,11 +9,11 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
-import { ScrollContent } from "@/components/ScrollIntoView";
 import { Column, Row } from "@/components/layout";
 import { radii, spacing } from "@/constants/theme";
 import { createStylesHook } from "@/contexts/theme";
 
+import { SheetScroll } from "./SheetScroll";
 import { useAndroidBack } from "./useAndroidBack";
 import { useSheetMotion } from "./useSheetMotion";
 
@@ -38,15 +38,18 @@ export function Sheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const scrollViewRef = useRef<ScrollView>(null);
   const { dragGesture, panelStyle, backdropStyle } = useSheetMotion(onClose);
   useAndroidBack(onClose);
+
+  // On Android, an input of the screen beneath would keep the focus and the keyboard.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <View
       role="dialog"
       aria-label={title}
       aria-modal
+      accessibilityViewIsModal
       onAccessibilityEscape={onClose}
       style={StyleSheet.absoluteFill}
     >
@@ -78,15 +81,7 @@ export function Sheet({
               </Row>
             </View>
           </GestureDetector>
-          <ScrollView
-            ref={scrollViewRef}
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-          >
-            <ScrollContent scrollViewRef={scrollViewRef} style={styles.content}>
-              {children}
-            </ScrollContent>
-          </ScrollView>
+          <SheetScroll>{children}</SheetScroll>
           {footer ? (
             <Row gap={spacing.small} style={styles.footer}>
               {footer}
@@ -117,7 +112,6 @@ const useStyles = createStylesHook((colors) => ({
   },
   header: { paddingLeft: spacing.large, paddingRight: spacing.tiny, paddingVertical: spacing.tiny },
   titles: { paddingVertical: spacing.small },
-  content: { gap: spacing.gap, paddingHorizontal: spacing.large, paddingBottom: spacing.gutter },
   footer: {
     paddingHorizontal: spacing.large,
     paddingTop: spacing.tiny,

@@ -6,6 +6,7 @@ import {
   Easing,
   useAnimatedStyle,
   useSharedValue,
+  withDelay,
   withTiming,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
@@ -13,6 +14,8 @@ import { scheduleOnRN } from "react-native-worklets";
 const ENTRY_OFFSET = 320;
 const DISMISS_OFFSET = 90;
 const DISMISS_VELOCITY = 900;
+/** Longer than the fade of a closing sheet. */
+const RETURN_DELAY_MS = 260;
 // Reanimated skips timing animations when the system asks for reduced motion.
 const TIMING = { duration: 240, easing: Easing.out(Easing.cubic) };
 
@@ -31,10 +34,12 @@ export function useSheetMotion(onDismiss: () => void): SheetMotion {
   const dragGesture = Gesture.Pan()
     .activeOffsetY(8)
     .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
-    .onEnd(({ translationY, velocityY }) => {
-      if (translationY > DISMISS_OFFSET || velocityY > DISMISS_VELOCITY) scheduleOnRN(onDismiss);
-      // The sheet stays open if it holds an edited form.
-      offset.set(withTiming(0, TIMING));
+    .onEnd(({ translationY, velocityY }, isCompleted) => {
+      const isDismissed =
+        isCompleted && (translationY > DISMISS_OFFSET || velocityY > DISMISS_VELOCITY);
+      if (isDismissed) scheduleOnRN(onDismiss);
+      // A dismissed sheet stays open if it holds an edited form.
+      offset.set(withDelay(isDismissed ? RETURN_DELAY_MS : 0, withTiming(0, TIMING)));
     });
 
   const panelStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));

@@ -7,7 +7,7 @@ import { SectionList, StyleSheet } from "react-native";
 import { SectionTitle } from "@/components/SectionTitle";
 import { Column } from "@/components/layout";
 import { SyncRefreshControl } from "@/components/screen/SyncRefreshControl";
-import { useContentStyle } from "@/components/screen/useContentStyle";
+import { useListProps } from "@/components/screen/useListProps";
 import { EmptyState } from "@/components/states";
 import { spacing } from "@/constants/theme";
 import { useTable } from "@/contexts/store";
@@ -35,13 +35,14 @@ export function AvailabilityGrid({
   ...selectionProps
 }: AvailabilityGridProps): ReactNode {
   const { t } = useTranslation();
-  const contentStyle = useContentStyle();
+  const listProps = useListProps();
   const hallPage = useHallPage(halls);
   const daysByYear = groupBy(halls.length > 0 ? days : [], (day) => getYear(day.date));
   const sections = [...daysByYear].map(([year, data]) => ({ key: year, data }));
 
   return (
     <SectionList
+      {...listProps}
       sections={sections}
       keyExtractor={(day) => day.date}
       ListHeaderComponent={
@@ -66,11 +67,9 @@ export function AvailabilityGrid({
       )}
       ListEmptyComponent={<NoResultsState hasHalls={halls.length > 0} />}
       stickySectionHeadersEnabled
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
       windowSize={5}
       refreshControl={<SyncRefreshControl />}
-      contentContainerStyle={[contentStyle, styles.content]}
+      contentContainerStyle={[listProps.contentContainerStyle, styles.content]}
     />
   );
 }

@@ -2,8 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DateField } from "@/components/forms/DateField";
-import { Row } from "@/components/layout";
-import { spacing } from "@/constants/theme";
+import { FieldRow } from "@/components/forms/FieldRow";
 import { useToday } from "@/contexts/clock";
 import { getLatestRangeEnd, moveRangeStart } from "@/lib/availability/searchRange";
 import { getLatestEventDate } from "@/lib/dates";
@@ -19,13 +18,12 @@ export function DateRangeFields({ value, onChange }: DateRangeFieldsProps): Reac
   const today = useToday();
   const dateFrom = value.dateFrom < today ? today : value.dateFrom;
   return (
-    <Row gap={spacing.small} align="flex-start">
+    <FieldRow>
       <DateField
         label={t("availability.dateFrom")}
         value={dateFrom}
         minimumDate={today}
         maximumDate={getLatestEventDate(today)}
-        isFlexible
         onChange={(date) => onChange(moveRangeStart(value, date))}
       />
       <DateField
@@ -34,9 +32,8 @@ export function DateRangeFields({ value, onChange }: DateRangeFieldsProps): Reac
         hint={t("availability.rangeLimit")}
         minimumDate={dateFrom}
         maximumDate={getLatestRangeEnd(dateFrom)}
-        isFlexible
         onChange={(dateTo) => onChange({ dateFrom, dateTo })}
       />
-    </Row>
+    </FieldRow>
   );
 }

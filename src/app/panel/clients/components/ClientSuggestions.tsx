@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Avatar } from "@/components/Avatar";
+import { ScrollIntoView } from "@/components/ScrollIntoView";
 import { SectionTitle } from "@/components/SectionTitle";
 import { Touchable } from "@/components/Touchable";
 import { Column, Row } from "@/components/layout";
@@ -25,20 +26,22 @@ export function ClientSuggestions({ name, phone, onSelect }: ClientSuggestionsPr
   if (suggestions.length === 0) return null;
 
   return (
-    <Column gap={spacing.tiny} style={styles.section}>
-      <SectionTitle title={t("clients.picker.suggestions")} />
-      {suggestions.map((client) => (
-        <Touchable key={client.id} onPress={() => onSelect(client.id)}>
-          <Row style={styles.row}>
-            <Avatar name={client.name} size={36} />
-            <ClientIdentity client={client} />
-            <AppText variant="label" color="action">
-              {t("clients.picker.select")}
-            </AppText>
-          </Row>
-        </Touchable>
-      ))}
-    </Column>
+    <ScrollIntoView>
+      <Column gap={spacing.tiny} style={styles.section}>
+        <SectionTitle title={t("clients.picker.suggestions")} />
+        {suggestions.map((client) => (
+          <Touchable key={client.id} onPress={() => onSelect(client.id)}>
+            <Row style={styles.row}>
+              <Avatar name={client.name} size={36} />
+              <ClientIdentity client={client} />
+              <AppText variant="label" color="action">
+                {t("clients.picker.select")}
+              </AppText>
+            </Row>
+          </Touchable>
+        ))}
+      </Column>
+    </ScrollIntoView>
   );
 }
 

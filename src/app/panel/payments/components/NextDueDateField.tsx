@@ -8,14 +8,9 @@ import { getLatestEventDate } from "@/lib/dates";
 interface NextDueDateFieldProps {
   value: string | null;
   onChange: (date: string | null) => void;
-  isFlexible?: boolean;
 }
 
-export function NextDueDateField({
-  value,
-  onChange,
-  isFlexible,
-}: NextDueDateFieldProps): ReactNode {
+export function NextDueDateField({ value, onChange }: NextDueDateFieldProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const hasPassed = value !== null && value < today;
@@ -28,7 +23,6 @@ export function NextDueDateField({
       maximumDate={getLatestEventDate(today)}
       onChange={onChange}
       onClear={() => onChange(null)}
-      isFlexible={isFlexible}
     />
   );
 }

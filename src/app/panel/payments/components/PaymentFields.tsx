@@ -6,8 +6,7 @@ import { SegmentedControl } from "@/components/SegmentedControl";
 import { TextButton } from "@/components/TextButton";
 import { FormAmountField } from "@/components/forms/AmountField";
 import { DateField } from "@/components/forms/DateField";
-import { Row } from "@/components/layout";
-import { spacing } from "@/constants/theme";
+import { FieldRow } from "@/components/forms/FieldRow";
 import { useToday } from "@/contexts/clock";
 import { useFormatters } from "@/contexts/useFormatters";
 import { formatAmountText } from "@/lib/money/amountText";
@@ -66,7 +65,7 @@ export function PaymentFields({ paymentForm }: { paymentForm: PaymentForm }): Re
           />
         )}
       />
-      <Row align="flex-start" gap={spacing.small}>
+      <FieldRow>
         <Controller
           control={control}
           name="paidAt"
@@ -77,7 +76,6 @@ export function PaymentFields({ paymentForm }: { paymentForm: PaymentForm }): Re
               maximumDate={today}
               onChange={field.onChange}
               error={fieldState.error?.message}
-              isFlexible
             />
           )}
         />
@@ -86,11 +84,11 @@ export function PaymentFields({ paymentForm }: { paymentForm: PaymentForm }): Re
             control={control}
             name="nextDueDate"
             render={({ field }) => (
-              <NextDueDateField value={field.value} onChange={field.onChange} isFlexible />
+              <NextDueDateField value={field.value} onChange={field.onChange} />
             )}
           />
         )}
-      </Row>
+      </FieldRow>
     </>
   );
 }

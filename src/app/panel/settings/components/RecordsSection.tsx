@@ -3,15 +3,14 @@ import Download from "lucide-react-native/icons/download";
 import FileUp from "lucide-react-native/icons/file-up";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator } from "react-native";
 
 import { usePanelNavigation } from "@/app/navigation/routes";
 import { useExportWorkbook } from "@/app/panel/imports/useExportWorkbook";
 import { ListCard } from "@/components/ListCard";
 import { ListRow } from "@/components/ListRow";
 import { SectionTitle } from "@/components/SectionTitle";
+import { Spinner } from "@/components/Spinner";
 import { usePermissions } from "@/contexts/membership";
-import { useColors } from "@/contexts/theme";
 
 export function RecordsSection(): ReactNode {
   const { t } = useTranslation();
@@ -42,18 +41,13 @@ export function RecordsSection(): ReactNode {
 
 function ExportRow(): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   const { shareWorkbook, isDownloading } = useExportWorkbook();
 
   return (
     <ListRow
       icon={Download}
       title={t("settings.export")}
-      trailing={
-        isDownloading && (
-          <ActivityIndicator aria-label={t("common.loading")} color={colors.action} />
-        )
-      }
+      trailing={isDownloading && <Spinner />}
       hasChevron={false}
       onPress={shareWorkbook}
     />

@@ -1,0 +1,9 @@
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { Appearance } from "react-native";
+
+import type { SystemAppearance } from "./types";
+
+export const appearance: SystemAppearance = {
+  setTheme: (theme) => Appearance.setColorScheme(theme === "system" ? "unspecified" : theme),
+  setWindowColor: (color) => void setBackgroundColorAsync(color),
+};
