@@ -1,6 +1,12 @@
 import type { LucideIcon } from "lucide-react-native";
 import { type ReactNode, useRef, useState } from "react";
-import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import {
+  ActivityIndicator,
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  type ViewStyle,
+} from "react-native";
 
 import { type ColorName, radii, sizes, spacing } from "@/constants/theme";
 import { useColors } from "@/contexts/theme";
@@ -9,6 +15,9 @@ import { AppText } from "./AppText";
 import { GoldFill } from "./GoldFill";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
+
+/** Larger text needs the icon's room, or a word breaks in a row of two buttons. */
+const MAX_FONT_SCALE_WITH_ICON = 1.35;
 
 const VARIANT_COLORS = {
   primary: { background: "action", foreground: "onAction" },
@@ -50,7 +59,9 @@ export function Button({
   const [isPending, setIsPending] = useState(false);
   // A second tap can arrive before the state update renders.
   const isPendingRef = useRef(false);
+  const { fontScale } = useWindowDimensions();
   const hasSpinner = isBusy || isPending;
+  const hasRoomForIcon = !hasSpinner && fontScale <= MAX_FONT_SCALE_WITH_ICON;
 
   function runAction(): void {
     if (isBusy || isPendingRef.current) return;
@@ -80,7 +91,7 @@ export function Button({
     >
       {variant === "gold" && <GoldFill />}
       {hasSpinner && <ActivityIndicator color={colors[foreground]} />}
-      {!hasSpinner && icon && <Icon icon={icon} size={18} color={foreground} />}
+      {hasRoomForIcon && icon && <Icon icon={icon} size={18} color={foreground} />}
       <AppText variant="bodyStrong" color={foreground} align="center" style={styles.label}>
         {label}
       </AppText>

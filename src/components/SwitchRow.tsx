@@ -38,12 +38,14 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
         <ListRow {...rowProps} />
       </Pressable>
       <Switch
+        accessible
         // The native switch ignores `aria-label`.
         accessibilityLabel={rowProps.title}
         value={value}
         onValueChange={onChange}
         disabled={isDisabled}
         trackColor={{ false: colors.onFreeMarker, true: colors.bookedMarker }}
+        style={styles.switch}
         {...thumbColors}
       />
     </Row>
@@ -52,4 +54,6 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
 
 const styles = StyleSheet.create({
   label: { flex: 1, paddingRight: spacing.gutter },
+  // On iOS a switch defaults to "flex-start".
+  switch: { alignSelf: "center" },
 });

@@ -43,6 +43,7 @@ import { useLocalState } from "@/contexts/store";
 
 import { DrawerNavigator } from "./DrawerNavigator";
 import type { PanelParamList } from "./routes";
+import { getScreenOptions } from "./screenOptions";
 
 const Stack = createNativeStackNavigator<PanelParamList>();
 
@@ -51,18 +52,11 @@ const FORM_OPTIONS: NativeStackNavigationOptions = {
   animationDuration: 260,
 };
 
-/** Leave a sheet for a full screen with `replace`: iOS presents whatever follows a modal as a modal. */
-const SHEET_OPTIONS: NativeStackNavigationOptions = {
-  presentation: "transparentModal",
-  animation: "fade",
-  animationDuration: 160,
-};
-
 export function PanelNavigator(): ReactNode {
   const hasCache = useLocalState((state) => state.cursor !== null);
 
   return (
-    <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={getScreenOptions}>
       {hasCache ? (
         <>
           <Stack.Screen name="Main" component={DrawerNavigator} options={{ animation: "fade" }} />
@@ -93,16 +87,15 @@ export function PanelNavigator(): ReactNode {
             <Stack.Screen name="HallForm" component={HallFormScreen} />
             <Stack.Screen name="ClosureForm" component={ClosureFormScreen} />
           </Stack.Group>
-          <Stack.Group screenOptions={SHEET_OPTIONS}>
-            <Stack.Screen name="Day" component={DaySheet} />
-            <Stack.Screen name="ShareFreeDays" component={ShareFreeDaysSheet} />
-            <Stack.Screen name="CancelBooking" component={CancelBookingSheet} />
-            <Stack.Screen name="BookingPrice" component={BookingPriceSheet} />
-            <Stack.Screen name="PaymentForm" component={PaymentFormSheet} />
-            <Stack.Screen name="PaymentDetail" component={PaymentDetailSheet} />
-            <Stack.Screen name="VoidPayment" component={VoidPaymentSheet} />
-            <Stack.Screen name="InviteStaff" component={InviteStaffSheet} />
-          </Stack.Group>
+          {/* `getScreenOptions` presents these as sheets. */}
+          <Stack.Screen name="Day" component={DaySheet} />
+          <Stack.Screen name="ShareFreeDays" component={ShareFreeDaysSheet} />
+          <Stack.Screen name="CancelBooking" component={CancelBookingSheet} />
+          <Stack.Screen name="BookingPrice" component={BookingPriceSheet} />
+          <Stack.Screen name="PaymentForm" component={PaymentFormSheet} />
+          <Stack.Screen name="PaymentDetail" component={PaymentDetailSheet} />
+          <Stack.Screen name="VoidPayment" component={VoidPaymentSheet} />
+          <Stack.Screen name="InviteStaff" component={InviteStaffSheet} />
         </>
       ) : (
         <Stack.Screen name="FirstSync" component={FirstSyncScreen} />

@@ -26,7 +26,7 @@ interface SheetProps extends PropsWithChildren {
   onClose: () => void;
 }
 
-/** A bottom sheet. It fills its parent: a route with `SHEET_OPTIONS`, or the slot of `showDialog`. */
+/** A bottom sheet. It fills its parent: a route in `SHEET_ROUTE_NAMES`, or the slot of `showDialog`. */
 export function Sheet({
   title,
   subtitle,

@@ -70,7 +70,7 @@ export function PeriodFields({ value, onChange, children }: PeriodFieldsProps): 
   return (
     <>
       <Row gap={spacing.small} align="flex-start">
-        <View style={styles.period}>
+        <View style={children ? styles.sharedWidth : styles.fullWidth}>
           <Field label={label}>
             <Touchable aria-label={`${label}: ${text}`} onPress={openMonthPicker}>
               <PickerValue text={text} icon={Calendar} isPlaceholder={false} hasError={false} />
@@ -85,5 +85,7 @@ export function PeriodFields({ value, onChange, children }: PeriodFieldsProps): 
 }
 
 const styles = StyleSheet.create({
-  period: { flex: 1.25, minWidth: 160 },
+  // With `flex`, Yoga would add a share of the row on top of `minWidth`.
+  sharedWidth: { width: "54%", minWidth: 160 },
+  fullWidth: { flex: 1 },
 });

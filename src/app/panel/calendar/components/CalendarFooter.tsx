@@ -16,8 +16,8 @@ export function CalendarFooter({ hallId }: { hallId: string | null }): ReactNode
   const { t } = useTranslation();
   const navigation = usePanelNavigation();
   const { canCreateBooking } = usePermissions();
-  const hasShortLabels =
-    useWindowDimensions().width < MIN_WIDTH_FOR_FULL_LABELS && canCreateBooking;
+  const { width, fontScale } = useWindowDimensions();
+  const hasShortLabels = width / fontScale < MIN_WIDTH_FOR_FULL_LABELS && canCreateBooking;
 
   return (
     <>

@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Row } from "@/components/layout";
-import type { ColorName } from "@/constants/theme";
+import { type ColorName, spacing } from "@/constants/theme";
 
 interface SummaryRowProps {
   label: string;
@@ -14,10 +14,16 @@ interface SummaryRowProps {
 
 export function SummaryRow({ label, value, resultColor }: SummaryRowProps): ReactNode {
   return (
-    <Row accessible role="group" aria-label={`${label}: ${value}`} justify="space-between">
-      <AppText color="secondaryText" style={styles.label}>
-        {label}
-      </AppText>
+    <Row
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      gap={0}
+      justify="space-between"
+      canWrap
+      style={styles.row}
+    >
+      <AppText color="secondaryText">{label}</AppText>
       <AppText variant={resultColor ? "heading" : "bodyStrong"} color={resultColor}>
         {value}
       </AppText>
@@ -26,5 +32,5 @@ export function SummaryRow({ label, value, resultColor }: SummaryRowProps): Reac
 }
 
 const styles = StyleSheet.create({
-  label: { flexShrink: 1 },
+  row: { columnGap: spacing.gap },
 });
