@@ -41,6 +41,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
         accessible
         // The native switch ignores `aria-label`.
         accessibilityLabel={rowProps.title}
+        accessibilityState={{ checked: value }}
         value={value}
         onValueChange={onChange}
         disabled={isDisabled}
