@@ -1,7 +1,7 @@
 import { getButton, getField, openApp, openFromMenu, t } from "../support/app";
 import { createBusiness } from "../support/devServer";
 import { expect, test } from "../support/fixtures";
-import { chooseSpreadsheet, openImport, SAMPLE_CSV } from "../support/imports";
+import { chooseSpreadsheet, openImport, SAMPLE_CSV, UNKNOWN_HALL_CSV } from "../support/imports";
 
 test.beforeEach(async ({ page }) => {
   await openApp(page, (await createBusiness("empty")).owner);
@@ -25,6 +25,15 @@ test("import steps", async ({ page, saveScreenshot }) => {
   await getButton(page, t("imports.confirm", { count: 2 })).click();
   await expect(getButton(page, t("imports.openCalendar"))).toBeVisible();
   await saveScreenshot("import-done");
+});
+
+test("import with an unknown hall", async ({ page, saveScreenshot }) => {
+  await openImport(page);
+
+  await chooseSpreadsheet(page, UNKNOWN_HALL_CSV);
+
+  await expect(page.getByText(t("imports.addHallHint"))).toBeVisible();
+  await saveScreenshot("import-unknown-hall");
 });
 
 test("import in progress", async ({ page, saveScreenshot }) => {

@@ -74,7 +74,7 @@ export type PanelParamList = {
   InviteStaff: undefined;
 
   Halls: undefined;
-  HallForm: { hallId?: string } & CorrectionParams;
+  HallForm: { hallId?: string; defaultName?: string } & CorrectionParams;
   Closures: undefined;
   ClosureForm: { hallId?: string | null; date?: string } & CorrectionParams;
   BusinessProfile: undefined;

@@ -28,6 +28,8 @@ export const imports = {
   unrecognizedColumns: "These columns won’t be imported",
   duplicateColumns: "These columns mean the same and are not added up",
   ignoredRows: "Totals and repeated headers are left out",
+  addHall: "Add hall: {{name}}",
+  addHallHint: "Its rows can be imported once you add it.",
   otherSheet: "Another sheet with bookings. Each sheet is imported separately.",
   outcomes: {
     error: "Errors {{rowCount, number}}",

@@ -30,6 +30,8 @@ export const imports: typeof english = {
   unrecognizedColumns: "Bu sütunlar aktarılmayacak",
   duplicateColumns: "Bu sütunlar aynı anlama geliyor, toplanmayacak",
   ignoredRows: "Toplam satırları ve yinelenen başlıklar atlandı",
+  addHall: "Salon ekle: {{name}}",
+  addHallHint: "Eklediğinizde bu salonun satırları da aktarılabilir.",
   otherSheet: "Bu sayfada da rezervasyon var. Her sayfa ayrı aktarılır.",
   outcomes: {
     error: "Hatalı {{rowCount, number}}",

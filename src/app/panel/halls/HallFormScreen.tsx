@@ -31,12 +31,12 @@ import {
 
 export function HallFormScreen({ route, navigation }: PanelScreenProps<"HallForm">): ReactNode {
   const { t } = useTranslation();
-  const { hallId, rejectedChangeId } = route.params;
+  const { hallId, defaultName, rejectedChangeId } = route.params;
   const halls = useTable("halls");
   const rejectedChange = useRejectedChange(rejectedChangeId);
   const rejectedFields = rejectedChange?.entity === "halls" ? rejectedChange.payload : {};
   const { recordId, initialRecord, isNew } = useEditedRecord(halls, hallId, rejectedChange);
-  const initialFields = { archived: false, ...initialRecord, ...rejectedFields };
+  const initialFields = { name: defaultName, archived: false, ...initialRecord, ...rejectedFields };
   const form = useForm({
     resolver: zodResolver(hallEditorSchema),
     defaultValues: { ...buildHallFormInput(initialFields), archived: initialFields.archived },

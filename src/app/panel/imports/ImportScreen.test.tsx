@@ -55,8 +55,9 @@ async function chooseFile(response: object, content = new Blob(["Tarih"])) {
   };
   const services = createFakeServices({ responses });
   services.filePicker.pickSpreadsheet.mockResolvedValue({ name: "2027.csv", content });
-  await renderScreen(ImportScreen, { services });
+  const result = await renderScreen(ImportScreen, { services });
   await pressButton("Choose a file");
+  return result;
 }
 
 it.each(["7 August 2027", "₺85,000", "Event · assumed"])(
@@ -78,6 +79,21 @@ it("names the column and the text of a row's error", async () => {
   await chooseFile({ ...REPORT, readyCount: 0, errorCount: 1, rows: [row] });
 
   expect(await screen.findByText("Total: “500 €”")).toBeOnTheScreen();
+});
+
+it("opens the hall form with the name of an unknown hall", async () => {
+  const row: ImportRow = {
+    ...READY_ROW,
+    outcome: "error",
+    errors: [{ column: "hall", code: "unknown_hall", text: "Kır Bahçesi" }],
+  };
+  const rows = [row, { ...row, rowNumber: 3 }];
+  const { getOpenedRoute } = await chooseFile({ ...REPORT, readyCount: 0, errorCount: 2, rows });
+  await screen.findByText("Add hall: Kır Bahçesi");
+
+  await pressButton(/^Add hall/);
+
+  expect(getOpenedRoute()).toEqual({ name: "HallForm", params: { defaultName: "Kır Bahçesi" } });
 });
 
 it("names the columns that were not recognized", async () => {

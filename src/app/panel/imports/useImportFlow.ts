@@ -35,7 +35,11 @@ export function useImportFlow(): ImportFlow {
     onSuccess: () => pull.mutate(),
   });
   const preview = useMutation({
-    mutationFn: (source: ImportSource) => uploadSpreadsheet(syncEngine, source, { dryRun: true }),
+    async mutationFn(source: ImportSource) {
+      // The server checks the rows against its own halls and bookings, so queued ones go first.
+      await syncEngine.syncLoop.requestSync();
+      return uploadSpreadsheet(syncEngine, source, { dryRun: true });
+    },
     onMutate: () => upload.reset(),
   });
 

@@ -14,6 +14,7 @@ import { FileSummary } from "./FileSummary";
 import { ImportRowCard } from "./ImportRowCard";
 import { OtherSheets } from "./OtherSheets";
 import { StepScreen } from "./StepScreen";
+import { UnknownHalls } from "./UnknownHalls";
 
 /** Rows with errors come first, because they are the ones that will be left out. */
 const OUTCOMES: readonly ImportRow["outcome"][] = ["error", "ready", "skipped"];
@@ -63,6 +64,7 @@ export function PreviewStep({
               report={report}
               onChangeFile={() => void onChooseFile()}
             />
+            <UnknownHalls report={report} onHallAdded={() => onPreview(source)} />
             <OtherSheets
               report={report}
               onSelect={(sheetName) => onPreview({ ...source, sheetName })}
