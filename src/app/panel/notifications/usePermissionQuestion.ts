@@ -1,39 +1,25 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useConfirm } from "@/components/sheets/useConfirm";
 import { useMember } from "@/contexts/membership";
 import { useServices } from "@/contexts/services";
-import { useSyncEngine } from "@/contexts/store";
+import { useTable } from "@/contexts/store";
 import { getSettingKey } from "@/lib/sync/memberStorage";
 
 import { useNotificationPermission } from "./useNotificationPermission";
 
-function useHasSavedBooking(): boolean {
-  const { localStore } = useSyncEngine();
-  const [hasSavedBooking, setHasSavedBooking] = useState(false);
-
-  useEffect(
-    () =>
-      localStore.state.subscribe(({ queue }) => {
-        if (queue.some(({ entity }) => entity === "bookings")) setHasSavedBooking(true);
-      }),
-    [localStore],
-  );
-  return hasSavedBooking;
-}
-
-/** Explains the system's prompt once, when a booking has been saved and no form is open. */
+/** Explains the system's prompt once, when the business has a booking and no form is open. */
 export function usePermissionQuestion(): void {
   const { t } = useTranslation();
   const { storage } = useServices();
   const confirm = useConfirm();
   const member = useMember();
   const { permission, requestPermission } = useNotificationPermission();
-  const hasSavedBooking = useHasSavedBooking();
+  const hasBookings = useTable("bookings").size > 0;
   const isFocused = useIsFocused();
-  const shouldAsk = hasSavedBooking && isFocused && permission === "undetermined";
+  const shouldAsk = hasBookings && isFocused && permission === "undetermined";
 
   const askQuestionOnce = useEffectEvent(async () => {
     const storageKey = getSettingKey(member.id, "hasAskedForPermission");

@@ -157,21 +157,26 @@ describe("a due option and a first push registration that waits for a connection
 });
 
 describe("permission question", () => {
-  function renderWithoutPermission() {
+  function renderWithoutPermission(bookings = [DUE_OPTION]) {
     const services = createFakeServices();
     services.notifications.getPermission.mockResolvedValue("undetermined");
-    return renderEffects({ services, records: { bookings: [DUE_OPTION] } });
+    return renderEffects({ services, records: { bookings } });
   }
 
-  it("waits for a saved booking", async () => {
-    await renderWithoutPermission();
+  it("waits for the business's first booking", async () => {
+    await renderWithoutPermission([]);
 
     expect(screen.queryByRole("heading", PERMISSION_QUESTION)).toBeNull();
   });
 
+  it("is asked for a booking that this phone did not save", async () => {
+    await renderWithoutPermission();
+
+    expect(screen.getByRole("heading", PERMISSION_QUESTION)).toBeOnTheScreen();
+  });
+
   it("leads to the due reminder once the user allows notifications", async () => {
-    const { services, syncEngine } = await renderWithoutPermission();
-    await moveBooking(syncEngine, "2027-07-03");
+    const { services } = await renderWithoutPermission();
 
     await pressButton("Turn on notifications");
     await waitForRebuild();
@@ -180,13 +185,11 @@ describe("permission question", () => {
   });
 
   it("is not repeated after a restart", async () => {
-    const { services, syncEngine } = await renderWithoutPermission();
-    await moveBooking(syncEngine, "2027-07-03");
+    const { services } = await renderWithoutPermission();
     await pressButton("Not now");
     screen.unmount();
-    const restartedApp = await renderEffects({ services, records: RECORDS });
 
-    await moveBooking(restartedApp.syncEngine, "2027-07-04");
+    await renderEffects({ services, records: RECORDS });
 
     expect(screen.queryByRole("heading", PERMISSION_QUESTION)).toBeNull();
   });
