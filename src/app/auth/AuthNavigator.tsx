@@ -2,7 +2,7 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from "@react-navigation/native-stack";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
 import { PrivacyScreen } from "@/app/panel/account/PrivacyScreen";
 import { renderScreenLayout } from "@/components/sheets/OverlayHost";
@@ -31,13 +31,23 @@ const SCREEN_OPTIONS: NativeStackNavigationOptions = {
 /** The screens of a user who is signed out, or signed in without a business. */
 export function AuthNavigator(): ReactNode {
   const user = useAuth().credentials?.user;
+  // Signing in removes the SignUp route, so its parameter is kept here for the Welcome screen.
+  const [hasInvite, setHasInvite] = useState(false);
 
   return (
     <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={SCREEN_OPTIONS}>
       {!user && (
         <>
-          <Stack.Screen name="SignIn" component={SignInScreen} />
-          <Stack.Screen name="SignUp" component={SignUpScreen} />
+          <Stack.Screen
+            name="SignIn"
+            component={SignInScreen}
+            listeners={{ focus: () => setHasInvite(false) }}
+          />
+          <Stack.Screen
+            name="SignUp"
+            component={SignUpScreen}
+            listeners={({ route }) => ({ focus: () => setHasInvite(route.params.hasInvite) })}
+          />
           <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
           <Stack.Screen name="Code" component={CodeScreen} />
           <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
@@ -47,7 +57,7 @@ export function AuthNavigator(): ReactNode {
       {user?.name === "" && <Stack.Screen name="Name" component={NameScreen} />}
       {user && user.name !== "" && (
         <>
-          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="Welcome" component={WelcomeScreen} initialParams={{ hasInvite }} />
           <Stack.Screen name="CreateBusiness" component={CreateBusinessScreen} />
           <Stack.Screen name="JoinBusiness" component={JoinBusinessScreen} />
         </>

@@ -15,7 +15,7 @@ export type AuthParamList = {
   NewPassword: { token: string };
 
   Name: undefined;
-  Welcome: undefined;
+  Welcome: { hasInvite: boolean };
   CreateBusiness: undefined;
   JoinBusiness: undefined;
 

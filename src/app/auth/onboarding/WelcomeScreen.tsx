@@ -1,7 +1,7 @@
 import { useFocusEffect } from "@react-navigation/native";
 import Landmark from "lucide-react-native/icons/landmark";
 import Ticket from "lucide-react-native/icons/ticket";
-import { type ReactNode, useCallback } from "react";
+import { type ReactNode, useCallback, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ListCard } from "@/components/ListCard";
@@ -14,12 +14,17 @@ import type { AuthScreenProps } from "../routes";
 
 import { SignedInFooter } from "./SignedInFooter";
 
-export function WelcomeScreen({ navigation }: AuthScreenProps<"Welcome">): ReactNode {
+export function WelcomeScreen({ route, navigation }: AuthScreenProps<"Welcome">): ReactNode {
   const { t } = useTranslation();
   const { refreshAccount } = useAuth();
+  const { hasInvite } = route.params;
 
   // The user may already be a member, through another device or a request whose response was lost.
   useFocusEffect(useCallback(() => void Promise.allSettled([refreshAccount()]), [refreshAccount]));
+
+  useEffect(() => {
+    if (hasInvite) navigation.navigate("JoinBusiness");
+  }, [hasInvite, navigation]);
 
   return (
     <AuthLayout

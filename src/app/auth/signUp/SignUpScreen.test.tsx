@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { buildAccount } from "@test/accountRecords";
 import { fillField, pressButton } from "@test/interactions";
 import { listRequestBodies } from "@test/listRequestBodies";
 import { renderAuthNavigator } from "@test/renderAuthNavigator";
@@ -52,4 +53,25 @@ it("says that an existing account keeps its password", async () => {
   await submitSignUp("correct horse");
 
   expect(screen.getByText(/its password stays as it is/)).toBeOnTheScreen();
+});
+
+it.each([
+  ["Welcome to Telli", /Start your 15-day trial/],
+  ["Join your team", "I have an invite code"],
+])("continues to %p after a sign-up through %p", async (expectedTitle, linkName) => {
+  await renderAuthNavigator({
+    responses: {
+      "POST /auth/sign-up": { challengeId: "challenge" },
+      "POST /auth/verify-code": { token: "token" },
+      "GET /me": buildAccount({ member: null, business: null }),
+    },
+  });
+  await fillField("E-mail", SIGN_UP.email);
+  await pressButton(linkName);
+  await fillField("Full name", SIGN_UP.name);
+  await pressButton("Create account");
+
+  await fillField("Six-digit code", "123456");
+
+  expect(screen.getByRole("heading", { name: expectedTitle })).toBeOnTheScreen();
 });
