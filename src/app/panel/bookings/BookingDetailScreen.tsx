@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import type { PanelScreenProps } from "@/app/navigation/routes";
 import { useClientName } from "@/app/panel/clients/useClientName";
+import { BookingOfferBanner } from "@/app/panel/offers/components/BookingOfferBanner";
 import { BalanceCard } from "@/app/panel/payments/components/BalanceCard";
 import { TrialBanner } from "@/app/panel/trial/components/TrialBanner";
 import { SlotWaitlist } from "@/app/panel/waitlist/components/SlotWaitlist";
@@ -62,6 +63,7 @@ function BookingDetail({ booking }: { booking: Booking }): ReactNode {
         <TrialBanner />
         <FailedChangeBanner bookingId={booking.id} />
         <BookingSummaryCard booking={booking} />
+        <BookingOfferBanner booking={booking} />
         <BalanceCard booking={booking} />
         <ActionTiles booking={booking} />
         <NotesCard notes={booking.notes} />

@@ -72,7 +72,9 @@ export function ChoiceButton({ offer, chosenPackage }: ChoiceButtonProps): React
       return {
         icon: CalendarCheck,
         title: t("offers.apply.openBooking"),
-        onPress: () => navigation.navigate("BookingDetail", { bookingId: finalBooking.id }),
+        // `pop` returns to the detail that opened this offer, instead of stacking a second one.
+        onPress: () =>
+          navigation.navigate("BookingDetail", { bookingId: finalBooking.id }, { pop: true }),
       };
     }
     if (tables.packages.get(packageId)?.archived) {
