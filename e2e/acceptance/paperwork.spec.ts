@@ -2,15 +2,10 @@ import type { Page } from "@playwright/test";
 
 import { HOUR_MS } from "@/constants/time";
 
-import { getButton, getField, openApp, openFromMenu } from "../support/app";
+import { getButton, getField, getRadio, openApp, openFromMenu } from "../support/app";
 import { openBooking } from "../support/bookings";
-import { expectSessionStatus, getRadio, showMonth } from "../support/calendar";
-import {
-  createBusiness,
-  createMemberApiClient,
-  setTrial,
-  type TestBusiness,
-} from "../support/devServer";
+import { expectSessionStatus, showMonth } from "../support/calendar";
+import { createBusiness, createMemberApiClient, setTrial } from "../support/devServer";
 import { expect, test } from "../support/fixtures";
 import {
   chooseSpreadsheet,
@@ -21,9 +16,9 @@ import {
 } from "../support/imports";
 import { getInstant } from "../support/notifications";
 import { createPricedBooking, PRICED_CLIENT_NAME } from "../support/payments";
-import { createPackage } from "../support/selling";
+import { createPackage, startOfferToNewClient } from "../support/selling";
 
-let business: TestBusiness;
+let business: Awaited<ReturnType<typeof createBusiness>>;
 
 test.beforeEach(async ({ page }) => {
   business = await createBusiness("empty");
@@ -89,7 +84,7 @@ test.describe("documents", () => {
 
   test("the contract holds the edited terms", async ({ page }) => {
     await getButton(page, "Contract").click();
-    await getButton(page, /contract terms/i).click();
+    await getButton(page, "Contract terms").click();
     await getField(page, "Your terms").fill("Müzik gece yarısı biter.");
     await getButton(page, "Save terms").click();
 
@@ -131,10 +126,7 @@ for (const showPrices of [true, false]) {
         params: { path: { id } },
         body: { pricePerGuest: 975_00 },
       });
-      await openFromMenu(page, "Packages");
-      await getButton(page, "Send offer").click();
-      await getField(page, "Client name").fill("İlknur Işık");
-      await getField(page, "Phone").fill("0542 000 11 22");
+      await startOfferToNewClient(page);
       await page.getByRole("checkbox", { name: "₺975" }).click();
       await page.getByRole("switch", { name: "Show prices" }).setChecked(showPrices);
       await getButton(page, "Send on WhatsApp").click();

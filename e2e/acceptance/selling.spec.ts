@@ -1,7 +1,7 @@
 import AxeBuilder from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 
-import { getButton, getField, openApp, openFromMenu } from "../support/app";
+import { getButton, getField, openApp } from "../support/app";
 import {
   createBusiness,
   createMemberApiClient,
@@ -16,6 +16,7 @@ import {
   openBusinessProfile,
   openPackage,
   readSentLink,
+  startOfferToNewClient,
   uploadLogo,
 } from "../support/selling";
 import { dropNextResponse } from "../support/sync";
@@ -31,10 +32,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 async function sendOfferToNewClient(page: Page) {
-  await openFromMenu(page, "Packages");
-  await getButton(page, "Send offer").click();
-  await getField(page, "Client name").fill("İlknur Işık");
-  await getField(page, "Phone").fill("0542 000 11 22");
+  await startOfferToNewClient(page);
   for (const name of PACKAGE_NAMES) await page.getByRole("checkbox", { name }).click();
   await getButton(page, "Send on WhatsApp").click();
 }

@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { readBody } from "@/lib/api/apiClient";
 
-import { getButton, openFromMenu, t } from "./app";
+import { getButton, getField, openFromMenu, t } from "./app";
 import { createMemberApiClient, type Login } from "./devServer";
 import { expect } from "./fixtures";
 
@@ -16,6 +16,13 @@ export async function openPackage(page: Page, name: string) {
   await openFromMenu(page, "Packages");
   await page.getByRole("button", { name }).click();
   await expect(getButton(page, t("packages.share.title"))).toBeVisible();
+}
+
+export async function startOfferToNewClient(page: Page) {
+  await openFromMenu(page, "Packages");
+  await getButton(page, t("offers.send.title")).click();
+  await getField(page, t("clients.name")).fill("İlknur Işık");
+  await getField(page, t("clients.phone")).fill("0542 000 11 22");
 }
 
 export async function openBusinessProfile(page: Page) {

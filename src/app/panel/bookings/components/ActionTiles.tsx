@@ -34,7 +34,7 @@ export function ActionTiles({ booking }: { booking: Booking }): ReactNode {
 
   function openContractMenu(): void {
     const termsAction = {
-      title: t("documents.terms.edit"),
+      title: t("documents.terms.title"),
       icon: Pencil,
       onPress: () => navigation.navigate("ContractTerms"),
     };
