@@ -57,6 +57,8 @@ module.exports = defineConfig([
   {
     files: TEST_FILES.map((pattern) => [pattern, "**/*.{ts,tsx}"]),
     rules: {
+      // Playwright requires a fixture to destructure its first parameter.
+      "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
       "@typescript-eslint/explicit-function-return-type": "off",
       "@typescript-eslint/no-unsafe-assignment": "off",
     },

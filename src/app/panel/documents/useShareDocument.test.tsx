@@ -6,6 +6,7 @@ import { buildErrorResponse } from "@test/FakeServer";
 import { pressButton } from "@test/interactions";
 import { BOOKING_ID, buildBooking, buildPendingChange } from "@test/records";
 import { renderScreen } from "@test/renderScreen";
+import { buildMoneyUpdate, buildPaymentCreate } from "@test/sync/changes";
 
 import { useShareDocument } from "./useShareDocument";
 
@@ -49,15 +50,11 @@ it.each([
   },
 );
 
-it("refuses to print a booking whose new total has not been sent", async () => {
-  const queue = [
-    buildPendingChange({
-      entity: "bookingMoney",
-      op: "update",
-      recordId: BOOKING_ID,
-      payload: { totalAmount: 1 },
-    }),
-  ];
+it.each([
+  ["total", buildMoneyUpdate()],
+  ["payment", buildPaymentCreate()],
+])("refuses to print a booking whose new %s has not been sent", async (_, change) => {
+  const queue = [buildPendingChange(change)];
 
   await shareEnglishPdf({ kind: "contract", booking }, { queue, isOnline: false });
 
