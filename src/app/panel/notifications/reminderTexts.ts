@@ -1,9 +1,8 @@
 /** What a reminder says. A lock screen shows it, so it never holds an amount. */
 
-import { getCurrentLanguage, i18n } from "@/i18n";
-import type { Slot } from "@/lib/availability/slots";
+import { describeSlot } from "@/app/panel/halls/describeSlot";
+import { i18n } from "@/i18n";
 import { countDaysBetween, getBusinessDate, getBusinessTime } from "@/lib/dates";
-import { formatDate } from "@/lib/formatting";
 import { type Reminder, REMINDER_KINDS } from "@/lib/reminders/reminders";
 import type { Tables } from "@/lib/sync/tables";
 import { joinDetails } from "@/lib/text";
@@ -32,14 +31,6 @@ export function describeReminderCounts(reminders: readonly Reminder[]): string {
       return count > 0 && i18n.t(`notifications.kindCount.${kind}`, { count });
     }),
   );
-}
-
-export function describeSlot({ date, session, hallId }: Slot, tables: Tables): string {
-  return joinDetails([
-    formatDate(date, "shortDate", getCurrentLanguage()),
-    i18n.t(`common.session.${session}`),
-    tables.halls.get(hallId)?.name,
-  ]);
 }
 
 export function buildReminderNotification(

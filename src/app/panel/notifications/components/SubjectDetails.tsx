@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useClientName } from "@/app/panel/clients/useClientName";
+import { describeSlot } from "@/app/panel/halls/describeSlot";
 import { AppText } from "@/components/AppText";
 import { Badge } from "@/components/Badge";
 import { Column, Row } from "@/components/layout";
@@ -9,8 +10,6 @@ import { useTables } from "@/contexts/store";
 import { useFormatters } from "@/contexts/useFormatters";
 import type { Notification } from "@/lib/api/types";
 import type { NotificationSubject } from "@/lib/notifications/subjects";
-
-import { describeSlot } from "../reminderTexts";
 
 interface SubjectDetailsProps {
   notification: Notification;

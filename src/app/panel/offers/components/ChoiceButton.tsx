@@ -5,17 +5,16 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { usePanelNavigation } from "@/app/navigation/routes";
+import { describeSlot } from "@/app/panel/halls/describeSlot";
 import { Button } from "@/components/Button";
 import { type MenuAction, useActionMenu } from "@/components/sheets/useActionMenu";
 import { useNow } from "@/contexts/clock";
 import { useDialog } from "@/contexts/dialog";
 import { useTables } from "@/contexts/store";
-import { useFormatters } from "@/contexts/useFormatters";
 import type { Booking, Offer } from "@/lib/api/types";
 import { isBookingActive } from "@/lib/bookings/status";
 import { listOfferBookings } from "@/lib/offers/choice";
 import type { OfferPackage } from "@/lib/offers/offers";
-import { joinDetails } from "@/lib/text";
 
 import { ApplyChoiceSheet } from "./ApplyChoiceSheet";
 
@@ -28,7 +27,6 @@ interface ChoiceButtonProps {
 export function ChoiceButton({ offer, chosenPackage }: ChoiceButtonProps): ReactNode {
   const { t } = useTranslation();
   const navigation = usePanelNavigation();
-  const { formatDate } = useFormatters();
   const { showDialog } = useDialog();
   const showMenu = useActionMenu();
   const tables = useTables();
@@ -52,11 +50,7 @@ export function ChoiceButton({ offer, chosenPackage }: ChoiceButtonProps): React
     const ownBooking = bookings.find(({ id }) => id === offer.bookingId);
     const bookingActions = bookings.map((booking) => ({
       icon: CalendarCheck,
-      title: joinDetails([
-        formatDate(booking.date, "shortDate"),
-        t(`common.session.${booking.session}`),
-        tables.halls.get(booking.hallId)?.name,
-      ]),
+      title: describeSlot(booking, tables),
       subtitle: t(`common.eventType.${booking.eventType}`),
       onPress: () => showApplySheet(booking),
     }));

@@ -1,4 +1,4 @@
-import { describeSlot } from "@/app/panel/notifications/reminderTexts";
+import { describeSlot } from "@/app/panel/halls/describeSlot";
 import { getCurrentLanguage, i18n } from "@/i18n";
 import type { Booking, HallClosure, Payment } from "@/lib/api/types";
 import { memoizeByIdentity } from "@/lib/collections";
