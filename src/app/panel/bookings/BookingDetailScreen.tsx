@@ -10,6 +10,7 @@ import { TrialBanner } from "@/app/panel/trial/components/TrialBanner";
 import { SlotWaitlist } from "@/app/panel/waitlist/components/SlotWaitlist";
 import { Button } from "@/components/Button";
 import { IconButton } from "@/components/IconButton";
+import { NotesCard } from "@/components/NotesCard";
 import { Screen } from "@/components/screen/Screen";
 import { ScreenScroll } from "@/components/screen/ScreenScroll";
 import { SyncRefreshControl } from "@/components/screen/SyncRefreshControl";
@@ -22,7 +23,6 @@ import { ActionTiles } from "./components/ActionTiles";
 import { BookingSummaryCard } from "./components/BookingSummaryCard";
 import { FailedChangeBanner } from "./components/FailedChangeBanner";
 import { useBookingActions } from "./useBookingActions";
-import { NotesCard } from "@/components/NotesCard";
 
 export function BookingDetailScreen({
   route,

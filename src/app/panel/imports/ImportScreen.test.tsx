@@ -2,8 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import { MAX_UPLOAD_BYTES } from "@/constants/limits";
 import type { ImportReport, ImportRow } from "@/lib/spreadsheets";
-import { createFakeServices } from "@test/createFakeServices";
 import { buildErrorResponse } from "@test/FakeServer";
+import { createFakeServices } from "@test/createFakeServices";
 import { pressButton } from "@test/interactions";
 import { HALL_ID } from "@test/records";
 import { renderScreen } from "@test/renderScreen";
