@@ -120,7 +120,7 @@ export const payments: typeof english = {
     received: "{{month}} tahsilatı",
     outstanding: "Kalan alacak",
     period: { overdue: "Geciken", thisMonth: "Bu ay", later: "Sonra" },
-    chartTitle: "Organizasyon ayına göre",
+    chartTitle: "Organizasyon ayı",
     earlierMonths: "Önceki aylar",
     laterMonths: "Sonraki aylar",
     monthSummary: "{{month}}: ödenen {{paid}}, kalan {{balance}}",
