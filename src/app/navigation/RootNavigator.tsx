@@ -3,10 +3,10 @@ import { StatusBar } from "expo-status-bar";
 import { type PropsWithChildren, type ReactNode, useContext } from "react";
 
 import { AuthNavigator } from "@/app/auth/AuthNavigator";
-import { QueryProvider } from "@/contexts/QueryProvider";
-import { StoreProvider } from "@/contexts/StoreProvider";
 import { ErrorBoundary } from "@/components/ErrorBoundary";
 import { type ColorScheme, colorsByScheme } from "@/constants/theme";
+import { QueryProvider } from "@/contexts/QueryProvider";
+import { StoreProvider } from "@/contexts/StoreProvider";
 import { useAuth } from "@/contexts/auth";
 import { ColorSchemeContext } from "@/contexts/theme";
 
