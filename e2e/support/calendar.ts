@@ -10,7 +10,7 @@ import { getYear } from "@/lib/months";
 import { getButton, getRadio, t } from "./app";
 
 /** Returns the month of `date` in the open month picker. */
-export function getMonthOption(page: Page, date: string) {
+function getMonthOption(page: Page, date: string) {
   return getRadio(page, formatDate(date, "monthYear", getCurrentLanguage()));
 }
 

@@ -7,8 +7,8 @@ import type { Schemas } from "@/lib/api/types";
 import type { Change, PendingChange } from "@/lib/sync/changes";
 import { BOOKING_ID, buildPendingChange, CLIENT_ID, HALL_ID } from "@test/records";
 
-export const SLOT_CONFLICT: RequestFailure = { status: 409, code: "slot_conflict" };
-export const UNREACHABLE: RequestFailure = { status: null, code: "unreachable" };
+const SLOT_CONFLICT: RequestFailure = { status: 409, code: "slot_conflict" };
+const UNREACHABLE: RequestFailure = { status: null, code: "unreachable" };
 
 export function buildClientCreate(recordId: string = CLIENT_ID, name = "İlknur Işık"): Change {
   return { entity: "clients", op: "create", recordId, payload: { name, phone: "+905420001122" } };

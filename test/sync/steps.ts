@@ -4,7 +4,7 @@ import fc from "fast-check";
 
 import type { RequestOutcome } from "./TestDevice";
 
-export const DEVICE_COUNT = 3;
+const DEVICE_COUNT = 3;
 const SLOT_COUNT = 6;
 
 export type EditAction =

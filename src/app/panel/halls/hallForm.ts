@@ -15,7 +15,6 @@ export const hallFormSchema = z.object({
 export const hallEditorSchema = hallFormSchema.extend({ archived: z.boolean() });
 
 export type HallFormInput = z.input<typeof hallFormSchema>;
-export type HallFormOutput = z.output<typeof hallFormSchema>;
 export type HallEditorInput = z.input<typeof hallEditorSchema>;
 export type HallEditorOutput = z.output<typeof hallEditorSchema>;
 
