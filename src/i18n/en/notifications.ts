@@ -29,6 +29,7 @@ export const notifications = {
     payment: "Payment due {{when}}",
     event: "{{eventType}} {{when}}",
   },
+  otherEvent: "Event",
   when: { today: "today", tomorrow: "tomorrow", later: "in {{dayCount}} days" },
   showMore: "Show more",
   permission: {

@@ -31,6 +31,7 @@ export const notifications: typeof english = {
     payment: "Ödeme vadesi {{when}}",
     event: "{{eventType}} {{when}}",
   },
+  otherEvent: "Organizasyon",
   when: { today: "bugün", tomorrow: "yarın", later: "{{dayCount}} gün sonra" },
   showMore: "Daha fazla göster",
   permission: {

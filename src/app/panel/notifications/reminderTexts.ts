@@ -2,6 +2,7 @@
 
 import { describeSlot } from "@/app/panel/halls/describeSlot";
 import { i18n } from "@/i18n";
+import type { EventType } from "@/lib/api/types";
 import { countDaysBetween, getBusinessDate, getBusinessTime } from "@/lib/dates";
 import { type Reminder, REMINDER_KINDS } from "@/lib/reminders/reminders";
 import type { Tables } from "@/lib/sync/tables";
@@ -14,10 +15,15 @@ function describeDayOffset(dayCount: number): string {
   return i18n.t("notifications.when.later", { dayCount });
 }
 
+function describeEventType(eventType: EventType): string {
+  if (eventType === "other") return i18n.t("notifications.otherEvent");
+  return i18n.t(`common.eventType.${eventType}`);
+}
+
 /** Returns a line such as "Wedding in 2 days", as read on `date`. */
 export function describeDeadline({ kind, booking, endsAt }: Reminder, date: string): string {
   return i18n.t(`notifications.deadline.${kind}`, {
-    eventType: i18n.t(`common.eventType.${booking.eventType}`),
+    eventType: describeEventType(booking.eventType),
     when: describeDayOffset(countDaysBetween(date, getBusinessDate(endsAt))),
     time: getBusinessTime(endsAt),
   });

@@ -58,6 +58,16 @@ describe("schedule", () => {
     ]);
   });
 
+  it("calls a booking of type other an event", async () => {
+    const bookings = [buildBooking({ eventType: "other" })];
+
+    const { services } = await renderEffects({ records: { bookings } });
+
+    expect(services.notifications.replaceScheduled.mock.lastCall?.[0]).toMatchObject([
+      { title: "Event in 2 days" },
+    ]);
+  });
+
   it("moves the reminder of a moved booking", async () => {
     const { services, syncEngine } = await renderEffects({ records: RECORDS });
 
