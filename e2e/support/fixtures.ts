@@ -24,6 +24,17 @@ async function expectNoPageErrors(page: Page, runTest: (page: Page) => Promise<v
   expect(pageErrors).toEqual([]);
 }
 
+/** Waits for a toast to uncover the header, and for a new sheet or list to be laid out. */
+async function waitUntilSettled(page: Page) {
+  await expect(page.locator("#root").getByRole("status")).toHaveCount(0);
+  await page.evaluate(async () => {
+    await document.fonts.ready;
+    // Layout callbacks run in the first frame, and their result is painted in the second.
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
+}
+
 export const test = baseTest.extend<Fixtures>({
   // Sets the language of `t`.
   async page({ page, locale }, runTest) {
@@ -49,6 +60,7 @@ export const test = baseTest.extend<Fixtures>({
 
   async saveScreenshot({ page }, runTest, { project }) {
     await runTest(async (name) => {
+      await waitUntilSettled(page);
       await page.screenshot({
         path: `screenshots/${project.name}/${name}.png`,
         animations: "disabled",
