@@ -18,7 +18,7 @@ export const account: typeof english = {
     useCode: "E-posta koduyla doğrula",
     usePassword: "Şifremi kullan",
     refused: {
-      password: "Mevcut şifreniz bu değil.",
+      password: "Mevcut şifre hatalı.",
       code: "Kod hatalı veya süresi dolmuş.",
     },
   },

@@ -24,15 +24,15 @@ export const auth: typeof english = {
     newHere: "Yeni misiniz?",
     startTrial: "{{days}} gün ücretsiz deneyin",
     haveInvite: "Katılım kodum var",
-    revokedTitle: "Bu telefondaki oturum kapatıldı",
+    revokedTitle: "Oturumunuz kapatıldı",
     revokedMessage: "Yeniden giriş yapın. Hâlâ ekipteyseniz bekleyen değişiklikleriniz gönderilir.",
   },
   signUp: {
     title: "Hesabınızı oluşturun",
-    trialDescription: "Her şeyi {{days}} gün deneyin. Kart gerekmez.",
+    trialDescription: "Tüm özellikleri {{days}} gün deneyin. Kredi kartı gerekmez.",
     inviteDescription: "Önce hesabınızı açın, ardından katılım kodunu girin.",
     password: "Şifre (isteğe bağlı)",
-    passwordHint: "En az {{length}} karakter. Boş bırakırsanız e-posta koduyla giriş yaparsınız.",
+    passwordHint: "En az {{length}} karakter. Boş bırakırsanız her girişte e-postanıza kod gelir.",
     submit: "Hesap oluştur",
   },
   code: {
@@ -86,7 +86,7 @@ export const auth: typeof english = {
   },
   join: {
     title: "Ekibinize katılın",
-    description: "Kodu işletme sahibinden isteyin. Ekip ekranından oluşturabilir.",
+    description: "İşletme sahibinin Ekip ekranında oluşturduğu kodu girin.",
     code: "Katılım kodu",
     submit: "Katıl",
     trialExpired:

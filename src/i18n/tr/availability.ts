@@ -16,7 +16,7 @@ export const availability: typeof english = {
   freeSessionCount_one: "{{count, number}} boş seans",
   freeSessionCount_other: "{{count, number}} boş seans",
   shareResults: "Bu tarihleri paylaş",
-  hallPage: "{{positions}} / {{hallCount}} salon",
+  hallPage: "Salon {{positions}} / {{hallCount}}",
   previousHalls: "Önceki salonlar",
   nextHalls: "Sonraki salonlar",
   noDaysTitle: "Uygun gün yok",

@@ -25,7 +25,7 @@ export const bookings: typeof english = {
     noResultsTitle: "Eşleşen rezervasyon yok",
     noResultsMessage: "Yazımı kontrol edin ya da numaranın bir kısmını deneyin.",
     emptyFilterTitle: "Bu filtrede kayıt yok",
-    emptyFilterMessage: "Durumu farklı olan rezervasyonlar var.",
+    emptyFilterMessage: "Diğer rezervasyonları görmek için filtreyi değiştirin.",
   },
   detail: {
     title: "Rezervasyon",

@@ -12,7 +12,7 @@ export const business: typeof english = {
   logo: {
     add: "Logo ekle",
     replace: "Logoyu değiştir",
-    hint: "PNG ya da JPEG, en fazla 10 MB. En iyisi, zemini saydam ve açık renkli bir logo.",
+    hint: "PNG ya da JPEG, en fazla 10 MB. Saydam zeminli, açık renkli logo önerilir.",
     saved: "Logo kaydedildi",
     remove: "Logoyu kaldır",
     removeTitle: "Logo kaldırılsın mı?",

@@ -47,7 +47,7 @@ export const calendar: typeof english = {
   day: {
     subtitle: "{{hallName}} · {{capacity, number}} kişilik",
     capacity: "{{capacity, number}} kişilik",
-    hold: "Opsiyon koy",
+    hold: "Opsiyonla",
     book: "Rezerve et",
     past: "Bu tarih geçti.",
     readOnly: "Deneme süresi bittiği için yeni rezervasyon eklenemiyor.",

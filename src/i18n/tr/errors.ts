@@ -15,7 +15,7 @@ export const errors: typeof english = {
     unauthenticated: "Oturumunuz kapatıldı. Lütfen yeniden giriş yapın.",
     invalid_credentials: "E-posta veya şifre hatalı.",
     invalid_code: "Kod hatalı veya süresi dolmuş.",
-    forbidden: "İzniniz yok. İşletme sahibinden yetki isteyin.",
+    forbidden: "Buna yetkiniz yok. İşletme sahibine başvurun.",
     business_required: "Önce bir işletme oluşturun veya bir işletmeye katılın.",
     reauthentication_required: "Mevcut şifrenizle veya e-posta koduyla kimliğinizi doğrulayın.",
     trial_expired: "Deneme süresi bittiği için değişiklik yapılamıyor.",

@@ -10,7 +10,7 @@ export const offers: typeof english = {
   statusMessage: {
     sent: "Müşterinin seçimi bekleniyor",
     chosen: "Tercihi: {{name}}",
-    expired: "Seçim yapılmadan süresi doldu",
+    expired: "Müşteri seçim yapmadı",
     revoked: "Link artık açılmıyor",
   },
   message_one:
@@ -19,12 +19,12 @@ export const offers: typeof english = {
     "Merhaba {{client}}, sizin için {{count}} menü hazırladık. İnceleyip beğendiğinizi işaretleyebilirsiniz:\n{{url}}\n\n{{business}}",
   list: {
     all: "Tümü",
-    sentOn: "Gönderim {{date}}",
-    openUntil: "son gün {{date}}",
+    sentOn: "Gönderim: {{date}}",
+    openUntil: "Son gün: {{date}}",
     emptyTitle: "Henüz teklif yok",
     emptyMessage: "Birkaç menü gönderin, müşteriniz beğendiğini kendi telefonundan işaretlesin.",
-    noResultsTitle: "Böyle bir teklif yok",
-    noResultsMessage: "Şu anda bu durumda olan teklif yok.",
+    noResultsTitle: "Bu filtrede teklif yok",
+    noResultsMessage: "Diğer teklifleri görmek için filtreyi değiştirin.",
     showAll: "Tüm teklifleri göster",
   },
   send: {

@@ -4,8 +4,8 @@ export const packages: typeof english = {
   add: "Yeni paket",
   archived: "Arşivdekiler",
   emptyTitle: "Henüz paket yok",
-  emptyMessage: "Menünüzü bir kez yazın, müşterilerinize altın bir kart olarak gönderin.",
-  emptyViewerMessage: "İşletmenin menüleri burada altın kartlar olarak görünecek.",
+  emptyMessage: "Menünüzü bir kez yazın, müşterilerinize altın yaldızlı bir kartla gönderin.",
+  emptyViewerMessage: "İşletmenin menüleri burada altın yaldızlı kartlarda görünecek.",
   itemCount_one: "{{count}} çeşit",
   itemCount_other: "{{count}} çeşit",
   card: {

@@ -11,7 +11,7 @@ export const sync: typeof english = {
     paused_other: "{{count}} değişiklik etkinleştirmeyi bekliyor",
     flagged_one: "{{count}} değişiklik henüz gönderilemedi",
     flagged_other: "{{count}} değişiklik henüz gönderilemedi",
-    offline_zero: "Çevrimdışı · telefondaki kayıtlar",
+    offline_zero: "Çevrimdışı · kayıtlar telefonda",
     offline_one: "Çevrimdışı · {{count}} değişiklik bekliyor",
     offline_other: "Çevrimdışı · {{count}} değişiklik bekliyor",
     unreachable_zero: "Telli’ye ulaşılamıyor · yeniden deneniyor",
@@ -32,7 +32,7 @@ export const sync: typeof english = {
   pending: {
     title: "Bekleyen değişiklikler",
     waitingSection: "Gönderilmeyi bekleyenler",
-    dependents: "Bunu bekleyenler",
+    dependents: "Buna bağlı değişiklikler",
     attempts: "{{count}} denemede gönderilemedi",
     sendNow: "Şimdi gönder",
     correct: "Düzelt",

@@ -4,8 +4,8 @@ export const team: typeof english = {
   emptyTitle: "Henüz personel yok",
   emptyMessage: "Telefona bakan kişileri davet edin. Takvimi görürler, tutarları göremezler.",
   openInvites: "Bekleyen davetler",
-  noInvites: "Kullanılmayı bekleyen katılım kodu yok.",
-  needsConnection: "Davetler ve ekip değişiklikleri için bağlantı gerekiyor.",
+  noInvites: "Bekleyen katılım kodu yok.",
+  needsConnection: "Davetler ve ekip değişiklikleri için internet bağlantısı gerekir.",
   memberTitle: "Ekip üyesi",
   permissions: "Yetkiler",
   permissionsSaved: "Yetkiler kaydedildi",
@@ -14,7 +14,7 @@ export const team: typeof english = {
   permission: {
     canCreateBooking: {
       title: "Rezervasyon ekleme",
-      hint: "Opsiyon ve müşteri kaydı dahil",
+      hint: "Opsiyon koyar, müşteri kaydeder",
       badge: "Ekleme",
     },
     canEditBooking: {

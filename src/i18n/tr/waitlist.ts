@@ -11,7 +11,7 @@ export const waitlist: typeof english = {
   waiting: "Bekleyenler",
   book: "Rezerve et",
   bookClient: "Rezerve et: {{name}}",
-  hold: "Opsiyon koy",
+  hold: "Opsiyonla",
   openClient: "Müşteri bilgileri",
   entryActions: "İşlemler: {{name}}",
   form: {
