@@ -4,6 +4,7 @@ import { Text, type TextProps } from "react-native";
 import type { ColorName } from "@/constants/theme";
 import { MAX_FONT_SCALE, textStyles, type TextVariant } from "@/constants/typography";
 import { useColors } from "@/contexts/theme";
+import { preventLeadingSeparators } from "@/lib/text";
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -16,6 +17,7 @@ export function AppText({
   color = "text",
   align,
   style,
+  children,
   ...textProps
 }: AppTextProps): ReactNode {
   const colors = useColors();
@@ -26,6 +28,8 @@ export function AppText({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[textStyles[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
-    />
+    >
+      {typeof children === "string" ? preventLeadingSeparators(children) : children}
+    </Text>
   );
 }

@@ -1,4 +1,4 @@
-import { convertToUpperCase, getInitials } from "./text";
+import { convertToUpperCase, getInitials, preventLeadingSeparators } from "./text";
 
 it.each([
   ["tr", "KİŞİ BAŞI"],
@@ -14,4 +14,10 @@ it.each([
   ["", ""],
 ])("abbreviates %p as %p", (name, expectedInitials) => {
   expect(getInitials(name)).toBe(expectedInitials);
+});
+
+it("allows a line break only after a separator", () => {
+  expect(preventLeadingSeparators("Düğün · Akşam · Kristal")).toBe(
+    "Düğün\u00A0· Akşam\u00A0· Kristal",
+  );
 });

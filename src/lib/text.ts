@@ -19,3 +19,8 @@ export function getInitials(name: string): string {
 export function joinDetails(parts: readonly (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(" · ");
 }
+
+/** Puts a no-break space before each "·", so that no wrapped line of `text` starts with one. */
+export function preventLeadingSeparators(text: string): string {
+  return text.replaceAll(" · ", "\u00A0· ");
+}
