@@ -19,7 +19,7 @@ test("import steps", async ({ page, saveScreenshot }) => {
   await expect(page.getByText("Hasan Er")).toBeVisible();
   await saveScreenshot("import-errors");
 
-  await page.getByRole("radio", { name: t("imports.outcomes.ready", { rowCount: 2 }) }).click();
+  await page.getByRole("radio", { name: t("imports.outcomes.ready") }).click();
   await saveScreenshot("import-ready");
 
   await getButton(page, t("imports.confirm", { count: 2 })).click();

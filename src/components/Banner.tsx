@@ -11,6 +11,9 @@ import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 import { Column, Row } from "./layout";
 
+/** The hex alpha of the border. A tint alone is as light as the screen's background. */
+const BORDER_ALPHA = "40";
+
 interface BannerProps {
   tone: Tone;
   icon: LucideIcon;
@@ -26,7 +29,10 @@ export function Banner({ tone, icon, title, message, isBusy, onPress }: BannerPr
   const content = (
     <Row
       role={onPress ? undefined : "alert"}
-      style={[styles.banner, { backgroundColor: colors[background] }]}
+      style={[
+        styles.banner,
+        { backgroundColor: colors[background], borderColor: colors[foreground] + BORDER_ALPHA },
+      ]}
     >
       {isBusy ? (
         <ActivityIndicator color={colors[foreground]} />
@@ -54,6 +60,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.gap,
+    borderWidth: 1,
     borderRadius: radii.button,
   },
 });

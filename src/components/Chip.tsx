@@ -14,6 +14,7 @@ import { type LayoutRectangle, ScrollView, useWindowDimensions } from "react-nat
 import { radii, sizes, spacing } from "@/constants/theme";
 import { useServices } from "@/contexts/services";
 import { createStylesHook } from "@/contexts/theme";
+import { useFormatters } from "@/contexts/useFormatters";
 
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -27,13 +28,24 @@ interface ChipProps {
   isSelected: boolean;
   onPress: () => void;
   icon?: LucideIcon;
+  /** The number of records that a filter chip selects. */
+  count?: number;
   /** "checkbox" where several chips can be selected at once. */
   role?: "radio" | "checkbox";
 }
 
-export function Chip({ label, isSelected, onPress, icon, role = "radio" }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  icon,
+  count,
+  role = "radio",
+}: ChipProps): ReactNode {
   const styles = useStyles();
   const { haptics } = useServices();
+  const { formatInteger } = useFormatters();
+  const countText = count === undefined ? null : formatInteger(count);
   const color = isSelected ? "onAction" : "text";
   const revealChip = useContext(RevealChipContext);
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
@@ -50,17 +62,22 @@ export function Chip({ label, isSelected, onPress, icon, role = "radio" }: ChipP
   return (
     <Touchable
       role={role}
-      aria-label={label}
+      aria-label={countText === null ? label : `${label} ${countText}`}
       aria-checked={isSelected}
       onPress={selectChip}
       onLayout={(event) => setLayout(event.nativeEvent.layout)}
       style={styles.target}
     >
-      <Row gap={6} style={[styles.chip, isSelected && styles.selected]}>
+      <Row gap={6} style={[styles.chip, icon && styles.iconChip, isSelected && styles.selected]}>
         {icon && <Icon icon={icon} size={16} color={color} />}
         <AppText variant="label" color={color} numberOfLines={1} style={styles.label}>
           {label}
         </AppText>
+        {countText !== null && (
+          <AppText variant="caption" color={isSelected ? "onAction" : "secondaryText"}>
+            {countText}
+          </AppText>
+        )}
       </Row>
     </Touchable>
   );
@@ -110,6 +127,7 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  iconChip: { paddingLeft: spacing.gap },
   selected: { borderColor: colors.action, backgroundColor: colors.action },
   label: { maxWidth: 200 },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter, marginVertical: -3 },

@@ -114,7 +114,7 @@ const useStyles = createStylesHook((colors) => ({
   titles: { paddingVertical: spacing.small },
   footer: {
     paddingHorizontal: spacing.large,
-    paddingTop: spacing.tiny,
+    paddingTop: spacing.small,
     paddingBottom: spacing.gutter,
   },
 }));

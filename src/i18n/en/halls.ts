@@ -8,6 +8,7 @@ export const halls = {
   editTitle: "Edit hall",
   name: "Hall name",
   capacity: "Capacity",
+  guestCapacity: "{{capacity, number}} seats",
   sessions: "Sessions",
   save: "Save hall",
   saved: "Hall saved",

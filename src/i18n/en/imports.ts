@@ -32,9 +32,9 @@ export const imports = {
   addHallHint: "Its rows can be imported once you add it.",
   otherSheet: "Another sheet with bookings. Each sheet is imported separately.",
   outcomes: {
-    error: "Errors {{rowCount, number}}",
-    ready: "Ready {{rowCount, number}}",
-    skipped: "Already in Telli {{rowCount, number}}",
+    error: "Errors",
+    ready: "Ready",
+    skipped: "Already in Telli",
   },
   noRowsTitle: "No bookings found",
   noRows: "The file has a header but no rows under it.",

@@ -34,9 +34,9 @@ export const imports: typeof english = {
   addHallHint: "Eklediğinizde bu salonun satırları da aktarılabilir.",
   otherSheet: "Bu sayfada da rezervasyon var. Her sayfa ayrı aktarılır.",
   outcomes: {
-    error: "Hatalı {{rowCount, number}}",
-    ready: "Hazır {{rowCount, number}}",
-    skipped: "Zaten kayıtlı {{rowCount, number}}",
+    error: "Hatalı",
+    ready: "Hazır",
+    skipped: "Zaten kayıtlı",
   },
   noRowsTitle: "Rezervasyon bulunamadı",
   noRows: "Dosyada başlık var ama altında satır yok.",

@@ -64,7 +64,7 @@ function CancellationForm({ booking, onClose }: CancellationFormProps): ReactNod
   return (
     <Sheet
       title={t("bookings.cancel.title")}
-      subtitle={joinDetails([formatDate(booking.date, "date"), clientName])}
+      subtitle={joinDetails([clientName, formatDate(booking.date, "dayMonth")])}
       onClose={onClose}
       footer={
         <Button

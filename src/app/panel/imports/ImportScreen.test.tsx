@@ -60,7 +60,7 @@ async function chooseFile(response: object, content = new Blob(["Tarih"])) {
   return result;
 }
 
-it.each(["7 August 2027", "₺85,000", "Event · assumed"])(
+it.each(["7 August 2027", "₺85,000", "Wedding · assumed"])(
   "previews %p of a row",
   async (expectedText) => {
     await chooseFile(REPORT);

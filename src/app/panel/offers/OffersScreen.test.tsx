@@ -29,14 +29,14 @@ it("opens an offer", async () => {
 it("filters by status", async () => {
   await renderScreen(OffersScreen, { records });
 
-  await pressControl("radio", "Revoked");
+  await pressControl("radio", "Revoked 1");
 
   expect(screen.getByRole("button", { name: /Altın Menü/ })).toHaveTextContent(/Revoked/);
 });
 
 it("leads from a filter without results back to all offers", async () => {
   await renderScreen(OffersScreen, { records });
-  await pressControl("radio", "Expired");
+  await pressControl("radio", "Expired 0");
 
   await pressButton("Show all offers");
 

@@ -13,6 +13,7 @@ import { EmptyState } from "@/components/states";
 import { useNow } from "@/contexts/clock";
 import { usePermissions } from "@/contexts/membership";
 import { useTable } from "@/contexts/store";
+import type { Offer } from "@/lib/api/types";
 import {
   getOfferStatus,
   OFFER_STATUSES,
@@ -31,17 +32,27 @@ export function OffersScreen(): ReactNode {
   const [filter, setFilter] = useState<OfferStatus | null>(null);
   const clearFilter = (): void => setFilter(null);
 
+  function filterOffers(status: OfferStatus): Offer[] {
+    return offers.filter((offer) => getOfferStatus(offer, now) === status);
+  }
+
   return (
     <DrawerScreen
       title={t("navigation.Offers")}
       toolbar={
         offers.length > 0 && (
           <ChipScroller>
-            <Chip label={t("offers.list.all")} isSelected={filter === null} onPress={clearFilter} />
+            <Chip
+              label={t("offers.list.all")}
+              count={offers.length}
+              isSelected={filter === null}
+              onPress={clearFilter}
+            />
             {OFFER_STATUSES.map((status) => (
               <Chip
                 key={status}
                 label={t(`offers.status.${status}`)}
+                count={filterOffers(status).length}
                 isSelected={filter === status}
                 onPress={() => setFilter(status)}
               />
@@ -61,7 +72,7 @@ export function OffersScreen(): ReactNode {
       }
     >
       <ScreenList
-        data={filter ? offers.filter((offer) => getOfferStatus(offer, now) === filter) : offers}
+        data={filter ? filterOffers(filter) : offers}
         renderItem={({ item: offer }) => <OfferCard offer={offer} />}
         refreshControl={<SyncRefreshControl />}
         ListEmptyComponent={

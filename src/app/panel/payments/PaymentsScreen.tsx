@@ -9,7 +9,6 @@ import { ScreenList } from "@/components/screen/ScreenList";
 import { SyncRefreshControl } from "@/components/screen/SyncRefreshControl";
 import { useToday } from "@/contexts/clock";
 import { useDeferredTables } from "@/contexts/store";
-import { useFormatters } from "@/contexts/useFormatters";
 import { useStatusTime } from "@/contexts/useStatusTime";
 import type { Booking } from "@/lib/api/types";
 import { type Due, filterOverdue, listDues } from "@/lib/money/dues";
@@ -24,7 +23,6 @@ import { TotalCards } from "./components/TotalCards";
 
 export function PaymentsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatInteger } = useFormatters();
   const tables = useDeferredTables();
   const now = useStatusTime();
   const today = useToday();
@@ -53,7 +51,8 @@ export function PaymentsScreen(): ReactNode {
               {LIST_NAMES.map((name) => (
                 <Chip
                   key={name}
-                  label={`${t(`payments.overview.lists.${name}`)} ${formatInteger(lists[name].length)}`}
+                  label={t(`payments.overview.lists.${name}`)}
+                  count={lists[name].length}
                   isSelected={name === listName}
                   onPress={() => setListName(name)}
                 />

@@ -4,7 +4,7 @@ import Users from "lucide-react-native/icons/users";
 import Utensils from "lucide-react-native/icons/utensils";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
@@ -47,8 +47,10 @@ interface FactProps {
 
 function Fact({ icon, text, accessibilityLabel }: FactProps): ReactNode {
   return (
-    <Row gap={spacing.tiny} style={styles.fact}>
-      <Icon icon={icon} size={15} color="secondaryText" />
+    <Row gap={spacing.tiny} align="flex-start" style={styles.fact}>
+      <View style={styles.icon}>
+        <Icon icon={icon} size={15} color="secondaryText" />
+      </View>
       <AppText
         aria-label={accessibilityLabel}
         variant="caption"
@@ -64,5 +66,6 @@ function Fact({ icon, text, accessibilityLabel }: FactProps): ReactNode {
 const styles = StyleSheet.create({
   facts: { rowGap: spacing.small, columnGap: spacing.gutter },
   fact: { maxWidth: "100%" },
+  icon: { paddingTop: 1.5 },
   text: { flexShrink: 1 },
 });

@@ -2,7 +2,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Chip, ChipScroller } from "@/components/Chip";
-import { useFormatters } from "@/contexts/useFormatters";
 import { BOOKING_FILTERS, type BookingFilter, type BookingsByFilter } from "@/lib/bookings/list";
 
 interface BookingFilterChipsProps {
@@ -17,13 +16,13 @@ export function BookingFilterChips({
   onChange,
 }: BookingFilterChipsProps): ReactNode {
   const { t } = useTranslation();
-  const { formatInteger } = useFormatters();
   return (
     <ChipScroller>
       {BOOKING_FILTERS.map((filter) => (
         <Chip
           key={filter}
-          label={`${t(`bookings.list.filter.${filter}`)} ${formatInteger(bookingsByFilter[filter].length)}`}
+          label={t(`bookings.list.filter.${filter}`)}
+          count={bookingsByFilter[filter].length}
           isSelected={filter === value}
           onPress={() => onChange(filter)}
         />

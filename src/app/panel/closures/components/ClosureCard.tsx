@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { SyncBadge } from "@/app/panel/sync/components/SyncBadge";
 import { AppText } from "@/components/AppText";
@@ -47,24 +48,31 @@ export function ClosureCard({ closure }: { closure: HallClosure }): ReactNode {
 
   return (
     <Card stripeColor={isPast ? "freeMarker" : "closedMarker"}>
-      <Row>
-        <Column gap={2} align="flex-start" isFlexible>
-          <AppText variant="subheading">{period}</AppText>
-          <AppText>{reason}</AppText>
-          <AppText variant="caption" color="secondaryText">
-            {details}
+      <Column gap={2} align="flex-start">
+        <Row style={styles.header}>
+          <AppText variant="subheading" style={styles.period}>
+            {period}
           </AppText>
-          <SyncBadge recordId={id} />
-        </Column>
-        {canManageBusiness && !isPast && (
-          <TextButton
-            label={t("closures.reopening.action")}
-            accessibilityLabel={`${t("closures.reopening.action")}: ${period}`}
-            isTinted
-            onPress={() => void reopenDays()}
-          />
-        )}
-      </Row>
+          {canManageBusiness && !isPast && (
+            <TextButton
+              label={t("closures.reopening.action")}
+              accessibilityLabel={`${t("closures.reopening.action")}: ${period}`}
+              isTinted
+              onPress={() => void reopenDays()}
+            />
+          )}
+        </Row>
+        <AppText>{reason}</AppText>
+        <AppText variant="caption" color="secondaryText">
+          {details}
+        </AppText>
+        <SyncBadge recordId={id} />
+      </Column>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { alignSelf: "stretch" },
+  period: { flex: 1 },
+});

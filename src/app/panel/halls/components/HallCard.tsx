@@ -24,7 +24,10 @@ export function HallCard({ hall, onPress }: { hall: Hall; onPress?: () => void }
           )
         }
         title={hall.name}
-        subtitle={joinDetails([t("common.guestCount", { count: hall.capacity }), ...sessionNames])}
+        subtitle={joinDetails([
+          t("halls.guestCapacity", { capacity: hall.capacity }),
+          ...sessionNames,
+        ])}
         trailing={<SyncBadge recordId={hall.id} />}
         onPress={onPress}
       />

@@ -77,11 +77,11 @@ function Cell({ cell, isDefault }: { cell: ImportCell; isDefault: boolean }): Re
   const { t } = useTranslation();
   return (
     <Column gap={0} style={cell.column === "notes" ? styles.wideCell : styles.cell}>
-      <AppText variant="small" color={isDefault ? "optionText" : "secondaryText"}>
-        {joinDetails([t(`imports.columns.${cell.column}`), isDefault && t("imports.defaulted")])}
+      <AppText variant="small" color="secondaryText">
+        {t(`imports.columns.${cell.column}`)}
       </AppText>
-      <AppText variant="label" numberOfLines={3}>
-        {cell.text}
+      <AppText variant="label" color={isDefault ? "optionText" : "text"} numberOfLines={3}>
+        {joinDetails([cell.text, isDefault && t("imports.defaulted")])}
       </AppText>
     </Column>
   );

@@ -73,7 +73,8 @@ export function PreviewStep({
               {outcomes.map((outcome) => (
                 <Chip
                   key={outcome}
-                  label={t(`imports.outcomes.${outcome}`, { rowCount: report[`${outcome}Count`] })}
+                  label={t(`imports.outcomes.${outcome}`)}
+                  count={report[`${outcome}Count`]}
                   isSelected={outcome === selectedOutcome}
                   onPress={() => setSelectedOutcome(outcome)}
                 />

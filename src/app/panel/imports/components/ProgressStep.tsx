@@ -1,26 +1,25 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Column } from "@/components/layout";
 import { ProgressBar } from "@/components/ProgressBar";
+import { Spinner } from "@/components/Spinner";
 import { spacing } from "@/constants/theme";
 import { useSyncStatus } from "@/contexts/store";
-import { useColors } from "@/contexts/theme";
 
 import { StepScreen } from "./StepScreen";
 
 export function ProgressStep({ stage }: { stage: "reading" | "storing" | "syncing" }): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   const pullProgress = useSyncStatus((status) => status.pullProgress);
   const title = t(`imports.progress.${stage}`);
 
   return (
     <StepScreen stepName={stage === "reading" ? "check" : "import"}>
       <Column justify="center" isFlexible style={styles.content}>
-        <ActivityIndicator size="large" color={colors.action} />
+        <Spinner size="large" />
         <AppText role="heading" aria-live="polite" variant="heading" align="center">
           {title}
         </AppText>

@@ -2,12 +2,13 @@ import CircleCheck from "lucide-react-native/icons/circle-check";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Banner } from "@/components/Banner";
+import { AppText } from "@/components/AppText";
+import { Icon } from "@/components/Icon";
 import { TextButton } from "@/components/TextButton";
 import { GoldCard, type GoldCardProps } from "@/components/goldCard/GoldCard";
 import { ShareCardSheet } from "@/components/goldCard/ShareCardSheet";
-import { Column } from "@/components/layout";
-import { radii } from "@/constants/theme";
+import { Column, Row } from "@/components/layout";
+import { radii, spacing } from "@/constants/theme";
 import { useDialog } from "@/contexts/dialog";
 import { createStylesHook } from "@/contexts/theme";
 
@@ -27,7 +28,12 @@ export function OfferedCard({
       style={[styles.container, isChosen && styles.chosen]}
     >
       {isChosen && (
-        <Banner tone="booked" icon={CircleCheck} title={t("offers.detail.clientChoice")} />
+        <Row style={styles.choice}>
+          <Icon icon={CircleCheck} size={18} color="bookedText" />
+          <AppText variant="label" color="bookedText">
+            {t("offers.detail.clientChoice")}
+          </AppText>
+        </Row>
       )}
       <GoldCard {...cardProps} />
       <TextButton
@@ -45,5 +51,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.surface,
     boxShadow: `0 1px 8px ${colors.shadow}`,
   },
+  choice: { padding: spacing.gutter },
   chosen: { backgroundColor: colors.bookedTint },
 }));

@@ -27,7 +27,6 @@ export function AccountSection(): ReactNode {
       <ListRow
         icon={LogOut}
         title={t("account.signOut.action")}
-        isDestructive
         hasChevron={false}
         onPress={() => void signOut()}
       />
