@@ -10,6 +10,7 @@ const priceFieldsSchema = z.object({
   isTotalAutomatic: z.boolean(),
   /** A deposit to record. It stays empty on a booking that already has one. */
   depositAmount: optionalAmountSchema,
+  depositId: z.string(),
   depositMethod: z.enum(PAYMENT_METHODS),
   nextDueDate: z.string().nullable(),
 });

@@ -5,6 +5,7 @@ import { useForm, type UseFormReturn, useWatch } from "react-hook-form";
 import { useRejectedFieldErrors } from "@/components/forms/useRejectedFieldErrors";
 import { useToday } from "@/contexts/clock";
 import { useServices } from "@/contexts/services";
+import { useTable } from "@/contexts/store";
 import { useFormatters } from "@/contexts/useFormatters";
 import type { Booking } from "@/lib/api/types";
 import { formatAmountText, parseAmount } from "@/lib/money/amountText";
@@ -26,7 +27,7 @@ interface PaymentFormOptions {
 export interface PaymentForm {
   form: UseFormReturn<PaymentInput, unknown, PaymentOutput>;
   maxAmount: number;
-  /** The typed amount, or 0 while it is unreadable or above `maxAmount`. */
+  /** The typed amount, or 0 if it is unreadable, above `maxAmount` or already saved. */
   acceptedAmount: number;
   kind: PaymentKind;
   /** False when nothing would be left to pay, and for a refund. */
@@ -47,6 +48,8 @@ export function usePaymentForm({
   const isCancelled = useIsCancelled(booking);
   // Kept from when the form opened, so that another phone's change is not sent back as an edit.
   const [initialSummary] = useState(summary);
+  const [paymentId] = useState(() => rejectedChange?.recordId ?? device.generateId());
+  const isSaved = useTable("payments").has(paymentId);
   const isCorrection = rejectedChange?.entity === "payments" && rejectedChange.op === "create";
   const rejectedFields = isCorrection ? rejectedChange.payload : undefined;
   const maxAmount = isRefund ? summary.paidAmount : (summary.balance ?? 0);
@@ -69,7 +72,6 @@ export function usePaymentForm({
   const hasNextDueDate = !isRefund && !isCancelled && typedAmount !== maxAmount;
 
   function buildChanges({ amount, method, paidAt, nextDueDate }: PaymentOutput): Change[] {
-    const paymentId = rejectedChange?.recordId ?? device.generateId();
     return [
       buildPaymentChange(paymentId, { bookingId, amount, paidAt, kind, method }),
       ...buildMoneyChanges(bookingId, {
@@ -79,6 +81,6 @@ export function usePaymentForm({
     ];
   }
 
-  const acceptedAmount = typedAmount > maxAmount ? 0 : typedAmount;
+  const acceptedAmount = isSaved || typedAmount > maxAmount ? 0 : typedAmount;
   return { form, maxAmount, acceptedAmount, kind, hasNextDueDate, buildChanges };
 }

@@ -31,6 +31,7 @@ export function usePriceForm(
   const summary = useMoneySummary(bookingId);
   // Kept from when the form opened, so that another phone's change is not sent back as an edit.
   const [initialSummary] = useState(summary);
+  const [depositId] = useState(() => device.generateId());
   const initialFields = { ...initialSummary, ...rejectedFields };
 
   function buildChanges(price: PriceOutput): Change[] {
@@ -38,7 +39,7 @@ export function usePriceForm(
     const changedFields = pickChangedFields(initialSummary, { totalAmount, nextDueDate });
     const changes = buildMoneyChanges(bookingId, changedFields);
     if (depositAmount === null || depositAmount === 0) return changes;
-    const depositChange = buildPaymentChange(device.generateId(), {
+    const depositChange = buildPaymentChange(price.depositId, {
       bookingId,
       amount: depositAmount,
       paidAt: today,
@@ -54,6 +55,7 @@ export function usePriceForm(
       totalAmount: formatAmountText(initialFields.totalAmount, language),
       isTotalAutomatic: isNewBooking,
       depositAmount: "",
+      depositId,
       depositMethod: "cash",
       nextDueDate: initialFields.nextDueDate,
     },
