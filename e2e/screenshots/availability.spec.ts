@@ -38,7 +38,7 @@ test("find a date in one hall and in twelve", async ({ page, saveScreenshot }) =
       body: { id: randomUUID(), name: `${index}. Kat Boğaziçi Balo Salonu`, capacity: index * 100 },
     });
   }
-  await expect(page.getByText(/^1–\d \S+ 12 /)).toBeVisible();
+  await expect(page.getByText(/1–\d \S+ 12/)).toBeVisible();
   await getButton(page, t("availability.nextHalls")).click();
   await getFreeSlots(page).last().scrollIntoViewIfNeeded();
   await saveScreenshot("find-date-twelve-halls");

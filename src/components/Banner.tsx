@@ -12,7 +12,7 @@ import { Touchable } from "./Touchable";
 import { Column, Row } from "./layout";
 
 /** The hex alpha of the border. A tint alone is as light as the screen's background. */
-const BORDER_ALPHA = "40";
+const BORDER_ALPHA = "59";
 
 interface BannerProps {
   tone: Tone;

@@ -21,7 +21,7 @@ export const bookings: typeof english = {
     bookingCount_one: "{{count, number}} rezervasyon",
     bookingCount_other: "{{count, number}} rezervasyon",
     emptyTitle: "Henüz rezervasyon yok",
-    emptyMessage: "Tüm opsiyon ve rezervasyonlar burada ay ay listelenir.",
+    emptyMessage: "Tüm opsiyon ve rezervasyonlar burada aylara göre listelenir.",
     noResultsTitle: "Eşleşen rezervasyon yok",
     noResultsMessage: "Yazımı kontrol edin ya da numaranın bir kısmını deneyin.",
     emptyFilterTitle: "Bu filtrede kayıt yok",

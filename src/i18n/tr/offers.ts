@@ -33,7 +33,7 @@ export const offers: typeof english = {
     packagesHint: "En fazla {{limit}} paket seçin. Müşteri bu sırayla görür.",
     noPrice: "fiyatı yok",
     showPrices: "Fiyatlar görünsün",
-    showPricesHint: "Kişi başı; sayfada ve eklerde",
+    showPricesHint: "Müşteri kişi başı fiyatları görür",
     language: "Teklifin dili",
     languages: { tr: "Türkçe", en: "English" },
     message: "WhatsApp ile gönder",

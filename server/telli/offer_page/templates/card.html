@@ -9,7 +9,9 @@
 <h2 class="card-title{{ ' is-long' if package.name | length > 32 else '' }}" id="package-{{ package.id }}">{{ package.name }}</h2>
 {{ render_divider() }}
 <div class="card-menu">
-  <ul class="card-items{{ ' is-long' if package.items | length > 16 else '' }}">
+  {% set is_long = package.items | length > 16 %}
+  {% set has_columns = is_long and package.items | map("length") | max <= 32 %}
+  <ul class="card-items{{ ' is-long' if is_long else '' }}{{ ' has-columns' if has_columns else '' }}">
     {% for item in package.items %}
     <li>{{ item }}</li>
     {% endfor %}

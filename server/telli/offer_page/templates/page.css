@@ -97,8 +97,11 @@ body {
 }
 
 .card-items.is-long {
-  columns: 7.5em 2;
   font-size: 1.125em;
+}
+
+.card-items.has-columns {
+  columns: 7.5em 2;
 }
 
 .button,

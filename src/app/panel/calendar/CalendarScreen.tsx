@@ -46,7 +46,11 @@ export function CalendarScreen(): ReactNode {
           <NotificationBell />
         </Row>
       }
-      toolbar={hasHalls && <HallChips halls={activeHalls} hallId={hallId} onChange={setHallId} />}
+      toolbar={
+        activeHalls.length > 1 && (
+          <HallChips halls={activeHalls} hallId={hallId} onChange={setHallId} />
+        )
+      }
       footer={hasHalls && <CalendarFooter hallId={hallId} />}
     >
       <ScreenScroll refreshControl={<SyncRefreshControl />}>

@@ -86,6 +86,6 @@ export function PeriodFields({ value, onChange, children }: PeriodFieldsProps): 
 
 const styles = StyleSheet.create({
   // With `flex`, Yoga would add a share of the row on top of `minWidth`.
-  sharedWidth: { width: "54%", minWidth: 160 },
+  sharedWidth: { width: "49%", minWidth: 160 },
   fullWidth: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { SyncBadge } from "@/app/panel/sync/components/SyncBadge";
 import { AppText } from "@/components/AppText";
@@ -54,12 +54,14 @@ export function ClosureCard({ closure }: { closure: HallClosure }): ReactNode {
             {period}
           </AppText>
           {canManageBusiness && !isPast && (
-            <TextButton
-              label={t("closures.reopening.action")}
-              accessibilityLabel={`${t("closures.reopening.action")}: ${period}`}
-              isTinted
-              onPress={() => void reopenDays()}
-            />
+            <View style={styles.action}>
+              <TextButton
+                label={t("closures.reopening.action")}
+                accessibilityLabel={`${t("closures.reopening.action")}: ${period}`}
+                isTinted
+                onPress={() => void reopenDays()}
+              />
+            </View>
           )}
         </Row>
         <AppText>{reason}</AppText>
@@ -75,4 +77,5 @@ export function ClosureCard({ closure }: { closure: HallClosure }): ReactNode {
 const styles = StyleSheet.create({
   header: { alignSelf: "stretch" },
   period: { flex: 1 },
+  action: { marginVertical: -6 },
 });

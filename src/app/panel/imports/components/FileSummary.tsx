@@ -24,7 +24,7 @@ export function FileSummary({ fileName, report, onChangeFile }: FileSummaryProps
   const details = joinDetails([
     report.sheetName,
     t("imports.rowCount", { count: report.rows.length }),
-    t("imports.newClientCount", { count: report.newClientCount }),
+    report.newClientCount > 0 && t("imports.newClientCount", { count: report.newClientCount }),
   ]);
 
   return (

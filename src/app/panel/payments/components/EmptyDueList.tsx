@@ -1,3 +1,4 @@
+import CalendarDays from "lucide-react-native/icons/calendar-days";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Tag from "lucide-react-native/icons/tag";
 import Wallet from "lucide-react-native/icons/wallet";
@@ -22,7 +23,7 @@ export function EmptyDueList({ listName }: { listName: ListName }): ReactNode {
       message={t(`payments.overview.empty.${listName}.message`)}
       action={{
         label: t("payments.overview.openCalendar"),
-        variant: "secondary",
+        icon: CalendarDays,
         onPress: () => navigation.navigate("Main", { screen: "Calendar" }),
       }}
     />

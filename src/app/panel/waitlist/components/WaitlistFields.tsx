@@ -44,10 +44,10 @@ export function WaitlistFields({ control }: WaitlistFieldsProps): ReactNode {
           placeholder={t("waitlist.form.notesPlaceholder")}
           multiline
         />
+        <AppText variant="caption" color="secondaryText">
+          {t("waitlist.form.hint")}
+        </AppText>
       </Card>
-      <AppText variant="caption" color="secondaryText" align="center">
-        {t("waitlist.form.hint")}
-      </AppText>
     </>
   );
 }
