@@ -10,9 +10,9 @@ import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { ErrorBanner } from "@/components/ErrorBanner";
+import { SectionTitle } from "@/components/SectionTitle";
 import { Row } from "@/components/layout";
 import { ScreenScroll } from "@/components/screen/ScreenScroll";
-import { SectionTitle } from "@/components/SectionTitle";
 import type { Tone } from "@/constants/theme";
 import type { Schemas } from "@/lib/api/types";
 

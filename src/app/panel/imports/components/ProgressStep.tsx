@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { Column } from "@/components/layout";
 import { ProgressBar } from "@/components/ProgressBar";
 import { Spinner } from "@/components/Spinner";
+import { Column } from "@/components/layout";
 import { spacing } from "@/constants/theme";
 import { useSyncStatus } from "@/contexts/store";
 
