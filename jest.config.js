@@ -33,6 +33,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest retains memory for every test file, and a React Native file loads thousands of modules.
+  workerIdleMemoryLimit: "1GB",
   projects: [
     {
       displayName: "logic",
