@@ -57,8 +57,7 @@ def clear_booking_text(scope: WriteScope, client_id: UUID) -> None:
 
 def list_reassignments(scope: WriteScope, client_id: UUID) -> Sequence[HistoryEntry]:
     """List the changes that gave one of the client's bookings to another client."""
-    previous_client_id = HistoryEntry.old_values["client_id"].as_string()
-    statement = select_history(scope).where(previous_client_id == str(client_id))
+    statement = select_history(scope).filter_by(previous_client_id=client_id)
     return scope.db_session.scalars(statement).all()
 
 

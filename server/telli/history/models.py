@@ -39,6 +39,7 @@ class HistoryEntry(Model):
         build_tenant_foreign_key("booking_id", "bookings"),
         build_tenant_foreign_key("member_id", "members"),
         Index(None, "business_id", "booking_id"),
+        Index(None, "business_id", "previous_client_id"),
     )
 
     id: Mapped[int] = mapped_column(primary_key=True)
@@ -49,4 +50,6 @@ class HistoryEntry(Model):
     action: Mapped[HistoryAction]
     old_values: Mapped[dict[str, Any]] = mapped_column(JSON)
     new_values: Mapped[dict[str, Any]] = mapped_column(JSON)
+    previous_client_id: Mapped[UUID | None]
+    """Repeats `old_values["client_id"]`, so that erasing that client can use an index."""
     created_at: Mapped[datetime]

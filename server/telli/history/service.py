@@ -24,6 +24,7 @@ def record_history(
             action=action,
             old_values=to_jsonable_python(old_values),
             new_values=to_jsonable_python(new_values),
+            previous_client_id=old_values.get("client_id"),
             created_at=scope.now,
         )
     )

@@ -581,6 +581,7 @@ def upgrade() -> None:
         ),
         sa.Column("old_values", sa.JSON(), nullable=False),
         sa.Column("new_values", sa.JSON(), nullable=False),
+        sa.Column("previous_client_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", UtcDateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["business_id", "booking_id"],
@@ -600,6 +601,12 @@ def upgrade() -> None:
         op.f("ix_history_entries_business_id_booking_id"),
         "history_entries",
         ["business_id", "booking_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_history_entries_business_id_previous_client_id"),
+        "history_entries",
+        ["business_id", "previous_client_id"],
         unique=False,
     )
     op.create_table(
