@@ -27,7 +27,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
   };
 
   return (
-    <Row gap={0}>
+    <Row gap={0} style={isDisabled && styles.disabled}>
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -55,6 +55,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
 
 const styles = StyleSheet.create({
   label: { flex: 1, paddingRight: spacing.gutter },
+  disabled: { opacity: 0.6 },
   // On iOS a switch defaults to "flex-start".
   switch: { alignSelf: "center" },
 });
