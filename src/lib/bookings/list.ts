@@ -35,7 +35,9 @@ const listChronologically = memoizeByIdentity((bookings: Tables["bookings"]) => 
   for (const date of [...bookingsByDate.keys()].sort()) {
     const dayBookings = bookingsByDate.get(date) ?? [];
     for (const session of HALL_SESSIONS) {
-      sortedBookings.push(...dayBookings.filter((booking) => booking.session === session));
+      dayBookings.forEach((booking) => {
+        if (booking.session === session) sortedBookings.push(booking);
+      });
     }
   }
   return sortedBookings;

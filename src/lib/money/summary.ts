@@ -17,10 +17,10 @@ export interface MoneySummary {
 
 const sumPaymentsByBooking = memoizeByIdentity((payments: Tables["payments"]) => {
   const paidAmounts = new Map<string, number>();
-  for (const payment of payments.values()) {
+  payments.forEach((payment) => {
     const { bookingId } = payment;
     paidAmounts.set(bookingId, (paidAmounts.get(bookingId) ?? 0) + getNetAmount(payment));
-  }
+  });
   return paidAmounts;
 });
 
