@@ -3,7 +3,7 @@ import { useRef } from "react";
 
 export interface RequestState {
   /** Never rejects, and does nothing while an earlier call is pending. */
-  send: () => Promise<void>;
+  sendRequest: () => Promise<void>;
   clearError: () => void;
   isPending: boolean;
   error: Error | null;
@@ -15,12 +15,12 @@ export function useRequest(mutationFn: () => Promise<unknown>): RequestState {
   // A second call can arrive before `isPending` renders.
   const isPendingRef = useRef(false);
 
-  async function send(): Promise<void> {
+  async function sendRequest(): Promise<void> {
     if (isPendingRef.current) return;
     isPendingRef.current = true;
     await Promise.allSettled([mutateAsync()]);
     isPendingRef.current = false;
   }
 
-  return { send, clearError: reset, isPending, error };
+  return { sendRequest, clearError: reset, isPending, error };
 }

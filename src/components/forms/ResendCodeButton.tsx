@@ -17,7 +17,7 @@ export function ResendCodeButton({ request }: { request: RequestState }): ReactN
   const seconds = useCountdown(RESEND_DELAY_SECONDS);
 
   if (seconds === 0 && !request.isPending) {
-    return <TextButton label={t("auth.code.resend")} onPress={() => void request.send()} />;
+    return <TextButton label={t("auth.code.resend")} onPress={() => void request.sendRequest()} />;
   }
   return (
     <View style={styles.status}>

@@ -65,7 +65,7 @@ export function CodeScreen({ route, navigation }: AuthScreenProps<"Code">): Reac
   function changeCode(code: string): void {
     form.clearErrors();
     field.onChange(code);
-    if (code.length === CODE_LENGTH) void verifyRequest.send();
+    if (code.length === CODE_LENGTH) void verifyRequest.sendRequest();
   }
 
   return (

@@ -15,7 +15,12 @@ export function SubmitButton({
   return (
     <>
       <ErrorBanner error={request.error} />
-      <Button variant="gold" label={label} isBusy={request.isPending} onPress={request.send} />
+      <Button
+        variant="gold"
+        label={label}
+        isBusy={request.isPending}
+        onPress={request.sendRequest}
+      />
     </>
   );
 }

@@ -51,7 +51,7 @@ export function JoinBusinessScreen(): ReactNode {
         autoCorrect={false}
         autoFocus
         returnKeyType="go"
-        onSubmitEditing={() => void request.send()}
+        onSubmitEditing={() => void request.sendRequest()}
         style={styles.code}
       />
       <SubmitButton label={t("auth.join.submit")} request={request} />

@@ -37,7 +37,7 @@ export function NameScreen(): ReactNode {
         control={form.control}
         name="name"
         returnKeyType="go"
-        onSubmitEditing={() => void request.send()}
+        onSubmitEditing={() => void request.sendRequest()}
       />
       <SubmitButton label={t("auth.continue")} request={request} />
     </AuthLayout>

@@ -30,7 +30,7 @@ export function ForgotPasswordScreen({ route }: AuthScreenProps<"ForgotPassword"
         name="email"
         autoFocus={route.params.email === ""}
         returnKeyType="send"
-        onSubmitEditing={() => void request.send()}
+        onSubmitEditing={() => void request.sendRequest()}
       />
       <SubmitButton label={t("auth.reset.sendCode")} request={request} />
     </AuthLayout>

@@ -40,7 +40,7 @@ export function NewPasswordScreen({
 
   return (
     <AuthLayout title={t("auth.newPassword.title")}>
-      <NewPasswordField form={form} autoFocus onSubmit={request.send} />
+      <NewPasswordField form={form} autoFocus onSubmit={request.sendRequest} />
       <SubmitButton label={t("auth.newPassword.submit")} request={request} />
     </AuthLayout>
   );

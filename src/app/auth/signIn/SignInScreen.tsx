@@ -89,7 +89,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">): ReactNo
         label={t("auth.password")}
         autoComplete="current-password"
         returnKeyType="go"
-        onSubmitEditing={() => void passwordRequest.send()}
+        onSubmitEditing={() => void passwordRequest.sendRequest()}
       />
       <View style={styles.forgotPassword}>
         <TextButton
@@ -102,7 +102,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<"SignIn">): ReactNo
         variant="secondary"
         icon={Mail}
         label={t("auth.mailCode")}
-        onPress={codeRequest.send}
+        onPress={codeRequest.sendRequest}
       />
       <ErrorBanner error={passwordRequest.error ? null : codeRequest.error} />
     </AuthLayout>

@@ -72,7 +72,7 @@ export function SignUpScreen({ route, navigation }: AuthScreenProps<"SignUp">): 
         hint={t("auth.signUp.passwordHint", { length: MIN_PASSWORD_LENGTH })}
         autoComplete="new-password"
         returnKeyType="go"
-        onSubmitEditing={() => void request.send()}
+        onSubmitEditing={() => void request.sendRequest()}
       />
       <SubmitButton label={t("auth.signUp.submit")} request={request} />
     </AuthLayout>

@@ -50,7 +50,7 @@ export function AccountScreen(): ReactNode {
             label={t("common.save")}
             isFlexible
             isBusy={request.isPending}
-            onPress={request.send}
+            onPress={request.sendRequest}
           />
         )
       }
@@ -63,7 +63,7 @@ export function AccountScreen(): ReactNode {
             name="name"
             hint={t("account.nameHint")}
             returnKeyType="done"
-            onSubmitEditing={() => void request.send()}
+            onSubmitEditing={() => void request.sendRequest()}
           />
           <ErrorBanner error={request.error} />
         </Card>

@@ -48,7 +48,7 @@ export function ChangePasswordScreen({
           isFlexible
           isBusy={request.isPending}
           isDisabled={reauthentication.method === null}
-          onPress={request.send}
+          onPress={request.sendRequest}
         />
       }
     >
@@ -58,7 +58,7 @@ export function ChangePasswordScreen({
           onNext={() => form.setFocus("password")}
         />
         <Card>
-          <NewPasswordField form={form} onSubmit={request.send} />
+          <NewPasswordField form={form} onSubmit={request.sendRequest} />
         </Card>
         <ErrorBanner error={request.error} />
       </ScreenScroll>

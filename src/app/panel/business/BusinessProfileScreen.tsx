@@ -41,7 +41,7 @@ export function BusinessProfileScreen(): ReactNode {
           label={t("business.save")}
           isFlexible
           isBusy={request.isPending}
-          onPress={request.send}
+          onPress={request.sendRequest}
         />
       }
     >

@@ -48,7 +48,7 @@ export function InviteStaffSheet({ navigation }: PanelScreenProps<"InviteStaff">
     <Sheet
       title={t("team.invite.action")}
       subtitle={t("team.invite.subtitle")}
-      footer={<Button label={t("team.invite.create")} isFlexible onPress={request.send} />}
+      footer={<Button label={t("team.invite.create")} isFlexible onPress={request.sendRequest} />}
       onClose={closeSheet}
     >
       <PermissionSwitches

@@ -57,7 +57,7 @@ export function AccountDeletionForm({
           label={submitLabel}
           isFlexible
           isDisabled={reauthentication.method === null}
-          onPress={request.send}
+          onPress={request.sendRequest}
         />
       }
     >

@@ -76,7 +76,7 @@ export function ReauthenticationCard({
           variant="secondary"
           icon={Mail}
           label={t(hasPassword ? "account.reauthentication.useCode" : "auth.mailCode")}
-          onPress={codeRequest.send}
+          onPress={codeRequest.sendRequest}
         />
       )}
       <ErrorBanner error={codeRequest.error} />

@@ -52,7 +52,7 @@ export function ContractTermsForm({ initialTerms }: { initialTerms: string }): R
             label={t("documents.terms.save")}
             isBusy={request.isPending}
             isFlexible
-            onPress={request.send}
+            onPress={request.sendRequest}
           />
         )
       }
