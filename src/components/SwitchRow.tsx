@@ -27,7 +27,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
   };
 
   return (
-    <Row gap={0} style={isDisabled && styles.disabled}>
+    <Row gap={0}>
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -46,7 +46,7 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
         onValueChange={onChange}
         disabled={isDisabled}
         trackColor={{ false: colors.onFreeMarker, true: colors.bookedMarker }}
-        style={styles.switch}
+        style={[styles.switch, isDisabled && styles.disabled]}
         {...thumbColors}
       />
     </Row>
