@@ -1,9 +1,10 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { buildPaymentChange } from "@/lib/money/changes";
+import { createFakeServices } from "@test/createFakeServices";
 import { fillField, pickDate, pressButton, pressControl } from "@test/interactions";
 import { buildPricedRecords, type PricedRecordOverrides } from "@test/moneyRecords";
-import { BOOKING_ID, buildPendingChange, TODAY } from "@test/records";
+import { BOOKING_ID, buildPayment, buildPendingChange, TODAY } from "@test/records";
 import { renderScreen } from "@test/renderScreen";
 
 import { PaymentFormSheet } from "./PaymentFormSheet";
@@ -40,6 +41,25 @@ describe("a payment", () => {
     await pressButton("Save payment");
 
     expect(isClosed()).toBe(true);
+  });
+
+  it("counts once in the balance when it is stored before the sheet has closed", async () => {
+    const payment = buildPayment({ amount: 25_000_00 });
+    const services = createFakeServices();
+    services.device.generateId = jest.fn().mockReturnValue(payment.id);
+    const { syncEngine } = await renderScreen(PaymentFormSheet, {
+      params: { bookingId: BOOKING_ID },
+      records: buildPricedRecords(),
+      services,
+    });
+    await fillField("Amount", "25000");
+
+    await act(() =>
+      syncEngine.enqueueChanges([buildPaymentChange(payment.id, { ...payment, method: "cash" })]),
+    );
+
+    expect(screen.getByText("₺55,000")).toBeOnTheScreen();
+    expect(screen.getByText("₺45,000")).toBeOnTheScreen();
   });
 
   it("becomes the final payment with the full balance", async () => {
